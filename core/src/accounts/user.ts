@@ -1,0 +1,25 @@
+import type { OfficialLanguage } from '../languages';
+
+export const CATEGORIES = ['AM', 'A1', 'B'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export type Role = 'student' | 'teacher';
+
+export interface User {
+  id: string;
+  role: Role;
+  username: string;
+  displayName: string;
+  schoolId: string;
+  schoolName: string;
+  /** The school's IANA time zone, in which its sessions and lessons are shown. */
+  timeZone: string;
+  category: Category;
+  language: OfficialLanguage;
+  createdAt: string;
+}
+
+export interface SignedIn {
+  token: string;
+  user: User;
+}

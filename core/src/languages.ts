@@ -1,0 +1,17 @@
+export const OFFICIAL_LANGUAGES = ['it', 'fr', 'de'] as const;
+export const AID_LANGUAGES = ['en', 'es', 'ro', 'sq', 'uk', 'ru', 'ar', 'zh', 'ur', 'bn'] as const;
+export const LANGUAGES = [...OFFICIAL_LANGUAGES, ...AID_LANGUAGES] as const;
+
+export type OfficialLanguage = (typeof OFFICIAL_LANGUAGES)[number];
+export type Language = (typeof LANGUAGES)[number];
+
+/** A text in Italian, which always exists, and in whichever other languages there are. */
+export type Texts = { it: string } & Partial<Record<Language, string>>;
+
+export function isOfficial(language: Language): language is OfficialLanguage {
+  return OFFICIAL_LANGUAGES.some((official) => official === language);
+}
+
+export function isRightToLeft(language: Language): boolean {
+  return language === 'ar' || language === 'ur';
+}

@@ -1,0 +1,59 @@
+import { MAX_ERRORS_TO_PASS, type AnsweredCard, type Answers, type Attempt } from './attempt';
+
+export interface MarkedAnswer {
+  questionId: string;
+  given: boolean | null;
+  correct: boolean;
+}
+
+interface KeyedCard {
+  questionIds: readonly string[];
+  answers: Answers;
+  answerKey: string;
+}
+
+export function toAnswerKey(correctAnswers: readonly boolean[]): string {
+  return correctAnswers.map((correct) => (correct ? 'T' : 'F')).join('');
+}
+
+export function markAnswers({ questionIds, answers, answerKey }: KeyedCard): MarkedAnswer[] {
+  return questionIds.map((questionId, position) => ({
+    questionId,
+    given: answers[questionId] ?? null,
+    correct: answerKey[position] === 'T',
+  }));
+}
+
+/** A blank counts as wrong. */
+export function isWrong({ given, correct }: MarkedAnswer): boolean {
+  return given !== correct;
+}
+
+export function wrongAnswers(card: KeyedCard): MarkedAnswer[] {
+  return markAnswers(card).filter(isWrong);
+}
+
+export function passesExam(errors: number): boolean {
+  return errors <= MAX_ERRORS_TO_PASS;
+}
+
+/** Builds the attempt from the answers alone; any score that came with the card is ignored. */
+export function gradeCard(card: AnsweredCard, answerKey: string): Attempt {
+  const { id, mode, cardId = null, bankVersion, questionIds, startedAt, finishedAt } = card;
+  const marked = markAnswers({ questionIds, answers: card.answers, answerKey });
+  const errors = marked.filter(isWrong).length;
+  return {
+    id,
+    mode,
+    cardId,
+    bankVersion,
+    questionIds,
+    answers: Object.fromEntries(marked.map(({ questionId, given }) => [questionId, given])),
+    startedAt,
+    finishedAt,
+    state: 'finished',
+    answerKey,
+    errors,
+    passed: mode === 'simulation' ? passesExam(errors) : null,
+  };
+}
