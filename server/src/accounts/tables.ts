@@ -1,0 +1,21 @@
+import type { Category, Role } from '@quiz/core/accounts/user';
+import type { OfficialLanguage } from '@quiz/core/languages';
+
+export interface AccountTables {
+  schools: { id: string; name: string; timeZone: string; inviteCode: string };
+  users: {
+    id: string;
+    schoolId: string;
+    role: Role;
+    username: string;
+    displayName: string;
+    passwordHash: string;
+    category: Category;
+    language: OfficialLanguage;
+    pushToken: string | null;
+    resetCodeHash: string | null;
+    resetCodeExpiresAt: number | null;
+    createdAt: number;
+  };
+  tokens: { hash: string; userId: string; lastUsedAt: number };
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { normalizeUsername } from '@quiz/core/accounts/schemas';
+import type { Category, Role, User } from '@quiz/core/accounts/user';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../database/tables';
+import { Failure, notFound } from '../http/failure';
+
+type UserRow = Omit<User, 'createdAt'> & { createdAt: number };
+
+export interface NewUser {
+  schoolId: string;
+  role: Role;
+  username: string;
+  displayName: string;
+  category: Category;
+  passwordHash: string;
+  createdAt: number;
+}
+
+export function selectUsers(db: Database): SelectQueryBuilder<Tables, 'users' | 'schools', UserRow> {
+  return db
+    .selectFrom('users')
+    .innerJoin('schools', 'schools.id', 'users.schoolId')
+    .select(['users.id', 'role', 'username', 'displayName', 'schoolId', 'category', 'language', 'users.createdAt'])
+    .select(['schools.name as schoolName', 'timeZone']);
+}
+
+export function toUser(row: UserRow): User {
+  return { ...row, createdAt: new Date(row.createdAt).toISOString() };
+}
+
+export async function readUser(db: Database, id: string): Promise<User> {
+  const row = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('user');
+  return toUser(row);
+}
+
+/** Another school's student is as unknown as one who does not exist. */
+export async function readStudent(db: Database, schoolId: string, id: string): Promise<User> {
+  const row = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();
+  if (row?.role !== 'student' || row.schoolId !== schoolId) throw notFound('student');
+  return toUser(row);
+}
+
+export async function createUser(db: Database, user: NewUser): Promise<User> {
+  const username = normalizeUsername(user.username);
+  const created = await db
+    .insertInto('users')
+    .values({ ...user, id: randomUUID(), username, displayName: user.displayName.trim(), language: 'it' })
+    .onConflict((conflict) => conflict.column('username').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw new Failure(409, 'username_taken', `The username ${username} is taken`, 'username');
+  return readUser(db, created.id);
+}

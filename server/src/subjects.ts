@@ -1,0 +1,32 @@
+import type { FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/routes';
+import { attemptRoutes } from './attempts/routes';
+import type { Context } from './context';
+import { mediaRoutes } from './media/routes';
+import { bankRoutes } from './bank/routes';
+import { uploadRoutes } from './uploads/routes';
+import { sheetRoutes } from './sheets/routes';
+import { cardRoutes } from './cards/routes';
+import { lessonRoutes } from './lessons/routes';
+import { slideRoutes } from './slides/routes';
+import { videoRoutes } from './video/routes';
+import { sessionRoutes } from './sessions/routes';
+import { slotRoutes } from './slots/routes';
+import { notificationRoutes } from './notifications/routes';
+
+/** Each is registered in a scope of its own, so its body parsers and hooks touch no other subject. */
+export const SUBJECTS: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
+  accountRoutes,
+  attemptRoutes,
+  mediaRoutes,
+  bankRoutes,
+  uploadRoutes,
+  sheetRoutes,
+  cardRoutes,
+  lessonRoutes,
+  slideRoutes,
+  videoRoutes,
+  sessionRoutes,
+  slotRoutes,
+  notificationRoutes,
+];

@@ -1,0 +1,3 @@
+import type { AccessRow } from './row';
+
+export const sessionAccess: AccessRow[] = [];
