@@ -36,9 +36,9 @@ export function progressAfter(attempt: Attempt, known: ReadonlyMap<string, Progr
     const { questionId } = answer;
     const [, wrongCount, lastWrongAt, lastCorrectAt] = known.get(questionId) ?? [questionId, 0, 0, 0];
     const stamp = Math.max(finishedAt, lastWrongAt + 1, lastCorrectAt + 1);
-    return isWrong(answer)
-      ? [questionId, wrongCount + 1, stamp, lastCorrectAt]
-      : [questionId, wrongCount, lastWrongAt, stamp];
+    if (isWrong(answer)) return [questionId, wrongCount + 1, stamp, lastCorrectAt];
+    // With no error there is no record to send, so the stamp must be one that other devices can read off the attempt.
+    return [questionId, wrongCount, lastWrongAt, wrongCount > 0 ? stamp : Math.max(finishedAt, lastCorrectAt)];
   });
 }
 
