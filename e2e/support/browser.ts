@@ -1,0 +1,41 @@
+import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import { findChromium } from '../../scripts/lib/programs';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/Rome',
+} satisfies BrowserContextOptions;
+
+export const DESKTOP = {
+  viewport: { width: 1280, height: 800 },
+  isMobile: false,
+  hasTouch: false,
+} satisfies BrowserContextOptions;
+
+/** The system's Chromium, in which no host but the loopback one resolves. */
+export function launchOptions(...extraArgs: string[]): LaunchOptions {
+  const executablePath = findChromium();
+  if (!executablePath) throw new Error('Chromium was not found: install it, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', ...extraArgs],
+  };
+}
+
+/** Resolves once the service worker holds the whole app and controls this page. */
+export async function untilInstalled(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
+/** Airplane mode for the page's whole device, service worker included. */
+export async function goOffline(page: Page): Promise<void> {
+  await untilInstalled(page);
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+}

@@ -1,0 +1,79 @@
+import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import { SAMPLE_BANK_DIR } from '../../scripts/lib/paths';
+import { createSchool, type Account, type School } from './api';
+import { BankFiles, CONFIGURED_BANK_DIR } from './bank';
+import { watchForFaults } from './faults';
+import { TestServer } from './server';
+
+interface Options {
+  /** Serve the sample bank even when BANK_DIR is set. */
+  sampleBank: boolean;
+  /** For a test that imports a bank or stops the server. Other tests share their worker's server. */
+  ownServer: boolean;
+}
+
+interface Fixtures {
+  server: TestServer;
+  bank: BankFiles;
+  school: School;
+  /** A category B student of `school`, who has not yet opened the app. */
+  student: Account;
+  /** Opens a blank page on another device, which shares nothing with the first. */
+  openDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** What `watchForFaults` saw on any device. The test fails unless this ends empty. */
+  faults: string[];
+}
+
+export const test = base.extend<Options & Fixtures, { sharedServers: Map<string, TestServer> }>({
+  sampleBank: [false, { option: true }],
+  ownServer: [false, { option: true }],
+
+  sharedServers: [
+    async ({}, use) => {
+      const servers = new Map<string, TestServer>();
+      await use(servers);
+      for (const server of servers.values()) await server.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ sampleBank, ownServer, sharedServers }, use, testInfo) {
+    const bankDir = sampleBank ? SAMPLE_BANK_DIR : CONFIGURED_BANK_DIR;
+    const server = (!ownServer && sharedServers.get(bankDir)) || (await TestServer.start(bankDir));
+    if (!ownServer) sharedServers.set(bankDir, server);
+    const logStart = server.log.length;
+    await use(server);
+    if (testInfo.status !== testInfo.expectedStatus)
+      await testInfo.attach('server', { body: server.log.slice(logStart) });
+    if (ownServer) await server.dispose();
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+  bank: ({ server }, use) => use(new BankFiles(server.bankDir)),
+  school: async ({ server }, use) => use(await createSchool(server)),
+  student: async ({ school }, use) => use(await school.addStudent()),
+
+  async faults({}, use) {
+    const faults: string[] = [];
+    await use(faults);
+    expect(faults, 'requests to another origin, and uncaught errors').toEqual([]);
+  },
+
+  async context({ context, server, faults }, use) {
+    watchForFaults(context, server.url, faults);
+    await use(context);
+  },
+
+  async openDevice({ browser, server, faults }, use) {
+    const devices: BrowserContext[] = [];
+    await use(async (options) => {
+      const device = await browser.newContext(options);
+      devices.push(device);
+      watchForFaults(device, server.url, faults);
+      return device.newPage();
+    });
+    for (const device of devices) await device.close();
+  },
+});
+
+export { expect };
