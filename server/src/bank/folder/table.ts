@@ -1,0 +1,136 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { MAX_ID_LENGTH } from '../limits';
+import { quoted, type Problems } from '../problems';
+import { decodeText, type FolderFile } from './files';
+
+const DELIMITERS = [',', ';', '\t'];
+const MAX_HEADER_LINE = 20;
+const MAX_ROW_LENGTH = 50_000;
+/** Ids become object keys and storage keys on devices. */
+const ID_PATTERN = new RegExp(`^[A-Za-z0-9][A-Za-z0-9_-]{0,${MAX_ID_LENGTH - 1}}$`);
+
+interface Header {
+  line: number;
+  delimiter: string;
+  columns: string[];
+}
+
+/** One line of a table. A cell that breaks a rule is reported with its file and line. */
+export class Row {
+  constructor(
+    private readonly path: string,
+    readonly line: number,
+    private readonly columns: readonly string[],
+    private readonly cells: readonly string[],
+    private readonly problems: Problems,
+  ) {}
+
+  report(message: string): void {
+    this.problems.add(`${this.path} line ${this.line}`, message);
+  }
+
+  cell(column: string): string {
+    return (this.cells[this.columns.indexOf(column)] ?? '').trim().normalize('NFC');
+  }
+
+  optionalText(column: string, maxLength: number): string {
+    const text = this.cell(column);
+    if (text.length > maxLength) this.report(`"${column}" has ${text.length} characters; the limit is ${maxLength}`);
+    return text;
+  }
+
+  text(column: string, maxLength: number): string {
+    const text = this.optionalText(column, maxLength);
+    if (text === '') this.report(`"${column}" is empty`);
+    return text;
+  }
+
+  id(column: string): string {
+    const id = this.cell(column);
+    if (!ID_PATTERN.test(id)) {
+      this.report(`${column} ${quoted(id)} must be 1 to ${MAX_ID_LENGTH} letters or digits, with - or _ between them`);
+    } else if (id in Object.prototype) {
+      this.report(`${column} ${quoted(id)} is a reserved word; choose another`);
+    }
+    return id;
+  }
+}
+
+export interface TableShape {
+  /** The columns that the header must have. One of them is `id`, which no two rows may share. */
+  required: readonly string[];
+  maxRows: number;
+}
+
+/** Reads a CSV file as spreadsheets save it, and hands each row that has content to `onRow`. */
+export function readTable(file: FolderFile, shape: TableShape, problems: Problems, onRow: (row: Row) => void): void {
+  const text = decodeText(file).replace(/\r\n?/g, '\n');
+  const { line: headerLine, delimiter, columns } = findHeader(file.path, text, shape.required, problems);
+  const body = text.slice(text.split('\n', headerLine).join('\n').length + 1);
+  const lineById = new Map<string, number>();
+  let lastLine = headerLine;
+
+  function takeRecord(cells: string[], endLine: number): null {
+    const row = new Row(file.path, lastLine + 1, columns, cells, problems);
+    lastLine = headerLine + endLine;
+    if (cells.every((cell) => cell === '')) return null;
+    if (lineById.size === shape.maxRows) problems.stop(file.path, `has more than the limit of ${shape.maxRows} rows`);
+    const id = row.cell('id');
+    const firstLine = lineById.get(id);
+    if (cells.some((cell, position) => cell !== '' && !columns[position])) {
+      row.report(`has a cell under no column name; put text that holds ${quoted(delimiter)} in double quotes`);
+    } else if (firstLine !== undefined && id !== '') {
+      row.report(`id ${quoted(id)} is repeated; it is also on line ${firstLine}`);
+    } else {
+      lineById.set(id, row.line);
+      onRow(row);
+    }
+    return null;
+  }
+
+  try {
+    parse(body, {
+      delimiter,
+      record_delimiter: '\n',
+      trim: true,
+      relax_column_count: true,
+      max_record_size: MAX_ROW_LENGTH,
+      on_record: (cells, { lines }) => takeRecord(cells, lines),
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    problems.stop(
+      `${file.path} line ${lastLine + 1}`,
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `is longer than the limit of ${MAX_ROW_LENGTH} bytes, or opens a double quote that is never closed`
+        : 'has a double quote out of place; put the whole cell in double quotes, and double each one inside it',
+    );
+  }
+}
+
+/** The header is the first line that names the required columns, which also settles the delimiter. */
+function findHeader(path: string, text: string, required: readonly string[], problems: Problems): Header {
+  const missingFrom = ({ columns }: Header): string[] => required.filter((name) => !columns.includes(name));
+  const candidates = text
+    .split('\n', MAX_HEADER_LINE)
+    .flatMap((line, index) =>
+      DELIMITERS.map((delimiter) => ({ line: index + 1, delimiter, columns: columnNames(line, delimiter) })),
+    );
+  const header = candidates.reduce((best, next) => (missingFrom(next).length < missingFrom(best).length ? next : best));
+
+  const missing = missingFrom(header);
+  if (missing.length === required.length) {
+    problems.stop(path, `has no header; it must be UTF-8 CSV that starts with the line ${required.join(',')}`);
+  }
+  const place = `${path} line ${header.line}`;
+  if (missing.length > 0) problems.stop(place, `the header lacks ${missing.map(quoted).join(', ')}`);
+  const repeated = header.columns.find((name, position) => name !== '' && header.columns.indexOf(name) < position);
+  if (repeated) problems.stop(place, `the header has ${quoted(repeated)} twice`);
+  return header;
+}
+
+function columnNames(line: string, delimiter: string): string[] {
+  const options = { delimiter, trim: true, skip_records_with_error: true };
+  const [cells = []] = parse(line.slice(0, MAX_ROW_LENGTH), options);
+  return cells.map((cell) => cell.trim().toLowerCase());
+}
