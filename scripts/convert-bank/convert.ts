@@ -14,7 +14,8 @@ const CATEGORIES_OF: Record<List, Category[]> = { AB: ['A1', 'B'], AM: ['AM'] };
 
 function topicIdOf(list: List, { id, heading }: CopiedStatement): string {
   const topic = topics.find((known) => known.id.startsWith(list) && heading.startsWith(known.headingStart));
-  if (!topic) throw new Error(`Statement ${id} has the unknown heading ${JSON.stringify(heading)}; add it to topics.json`);
+  if (!topic)
+    throw new Error(`Statement ${id} has the unknown heading ${JSON.stringify(heading)}; add it to topics.json`);
   return topic.id;
 }
 

@@ -96,7 +96,9 @@ export async function readRoadready(clone: string): Promise<Map<Language, Map<st
   const translations = new Map<Language, Map<string, string>>();
   for (const language of LANGUAGES.filter((code) => code !== 'it' && names.includes(`${code}.json`))) {
     const entries = await readJson(join(folder, `${language}.json`), (json) =>
-      Object.entries(json).map(([key, value]) => [key.replace(/^q-/, ''), strictly(translationSchema)(value).text] as const),
+      Object.entries(json).map(
+        ([key, value]) => [key.replace(/^q-/, ''), strictly(translationSchema)(value).text] as const,
+      ),
     );
     translations.set(language, new Map(entries));
   }

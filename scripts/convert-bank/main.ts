@@ -7,7 +7,8 @@ COPIES_DIR holds the clones patente/, cruscotto/ and roadready-it/. See docs/ban
 
 async function main([copiesDir, outDir, ...extra]: string[]): Promise<void> {
   if (!copiesDir || !outDir || extra.length > 0) throw new Error(USAGE);
-  if (existsSync(outDir) && readdirSync(outDir).length > 0) throw new Error(`${outDir} is not empty; name a new folder`);
+  if (existsSync(outDir) && readdirSync(outDir).length > 0)
+    throw new Error(`${outDir} is not empty; name a new folder`);
   const bank = await convertCopies(copiesDir);
   await writeFolder(outDir, bank);
   console.log(`Wrote ${bank.statements.length} statements of edition ${bank.about.edition} to ${outDir}`);

@@ -1,3 +1,18 @@
 import type { Command } from 'commander';
+import { withContext } from '../cli/withContext';
+import { importBank } from './importBank';
+import { formatReport } from './report';
 
-export function bankCommands(_program: Command): void {}
+export function bankCommands(program: Command): void {
+  program
+    .command('bank')
+    .description('manage the question bank')
+    .command('import')
+    .description('make the bank in a folder the current one; on bad input nothing changes')
+    .argument('<dir>', 'a folder with questions.csv, topics.csv, about.json, translations/ and figures/')
+    .option('--json', 'print the report as JSON')
+    .action(async (dir: string, options: { json?: boolean }) => {
+      const report = await withContext((context) => importBank(context, dir));
+      console.log(options.json ? JSON.stringify(report) : formatReport(report));
+    });
+}

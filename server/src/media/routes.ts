@@ -1,4 +1,24 @@
+import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { notFound } from '../http/failure';
+import { allow, callerOf } from '../http/guards';
+import { mayReadMedia } from './access';
+import { isMediaKey } from './files';
 
-export function mediaRoutes(_app: FastifyInstance, _context: Context): void {}
+export const PRIVATE_AND_IMMUTABLE = 'private, max-age=31536000, immutable';
+
+export async function mediaRoutes(app: FastifyInstance, context: Context): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: context.settings.mediaDir,
+    serve: false,
+    cacheControl: false,
+    setHeaders: (response) => response.setHeader('cache-control', PRIVATE_AND_IMMUTABLE),
+  });
+
+  app.get<{ Params: { key: string } }>('/media/:key', allow('signedIn'), async (request, reply) => {
+    const { key } = request.params;
+    if (!isMediaKey(key) || !(await mayReadMedia(context, callerOf(request), key))) throw notFound('file');
+    return reply.sendFile(key);
+  });
+}

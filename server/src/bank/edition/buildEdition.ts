@@ -76,5 +76,7 @@ function toTextPart(statements: readonly Statement[], language: Language): TextP
 
 function refuseOver(limit: number, bytes: number, subject: string, remedy: string): void {
   if (bytes <= limit) return;
-  throw new BankError([`${subject} would take ${formatBytes(bytes)}; the limit is ${formatBytes(limit)}, so ${remedy}`]);
+  throw new BankError([
+    `${subject} would take ${formatBytes(bytes)}; the limit is ${formatBytes(limit)}, so ${remedy}`,
+  ]);
 }
