@@ -5,10 +5,13 @@ import { buildEdition } from './edition/buildEdition';
 import { withRetired } from './edition/retire';
 import { loadFiles, type FolderFiles } from './folder/files';
 import { readFolder, type BankFolder } from './folder/readFolder';
+import { inBatches } from './inBatches';
 import { BankError } from './problems';
 import { summarize, type ImportReport } from './report';
 import { SAMPLE_BANK_DIR } from './sampleBank';
 import { findCurrentBank, findCurrentVersion, findManifest, saveParts, switchEdition } from './store';
+
+const FIGURES_SAVED_AT_ONCE = 16;
 
 /** Makes the folder's bank the current one, or throws a BankError and changes nothing. */
 export async function importBank(context: Context, dir: string): Promise<ImportReport> {
@@ -51,8 +54,9 @@ async function publish(
   const content = previous ? await withRetired(folder, previous, catalog) : folder;
   const edition = buildEdition(content);
 
-  for (const [key, bytes] of folder.figures) {
-    if (!hasMedia(context.settings, key)) await saveMedia(context.settings, key, bytes);
+  const newFigures = [...folder.figures].filter(([key]) => !hasMedia(context.settings, key));
+  for (const batch of inBatches(newFigures, FIGURES_SAVED_AT_ONCE)) {
+    await Promise.all(batch.map(([key, bytes]) => saveMedia(context.settings, key, bytes)));
   }
   await saveParts(context.db, edition);
 

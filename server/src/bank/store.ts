@@ -2,14 +2,11 @@ import type { BankManifest } from '@quiz/core/bank/manifest';
 import { lockName } from '../database/lock';
 import type { Database } from '../database/tables';
 import type { BuiltEdition } from './edition/buildEdition';
+import { inBatches } from './inBatches';
 import type { CurrentBank } from './tables';
 
 /** Small enough that a running server's own queries get their turn in between. */
 const PARTS_PER_QUERY = 32;
-
-function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
-}
 
 export function findCurrentBank(db: Database): Promise<CurrentBank | undefined> {
   return db.selectFrom('bankCurrent').select(['bankVersion', 'fingerprint', 'summary']).executeTakeFirst();

@@ -2,7 +2,8 @@ import { boolean, object, string, ValidationError, type StringSchema } from 'yup
 import type { About } from '../content';
 import { MAX_NAME_LENGTH } from '../limits';
 import type { Problems } from '../problems';
-import { decodeText, type FolderFile } from './files';
+import type { FolderFile } from './files';
+import { decodeText, toOneLine } from './text';
 
 const EXAMPLE = '{ "title": "Listato AM, A1, B", "edition": "2025-04" }';
 
@@ -22,9 +23,9 @@ const aboutSchema = object({
 export function readAbout(file: FolderFile, problems: Problems): About {
   try {
     const { title, edition, sample } = aboutSchema.validateSync(JSON.parse(decodeText(file)), { stripUnknown: true });
-    return { title: title.normalize('NFC'), edition: edition.normalize('NFC'), sample };
+    return { title: toOneLine(title), edition: toOneLine(edition), sample };
   } catch (error) {
     if (!(error instanceof SyntaxError || error instanceof ValidationError)) throw error;
-    return problems.stop(file.path, `${error.message}; write it like ${EXAMPLE}`);
+    return problems.stop(file.path, `${toOneLine(error.message)}; write it like ${EXAMPLE}`);
   }
 }

@@ -89,11 +89,3 @@ function unreadable(dir: string, path: string): (error: NodeJS.ErrnoException) =
     throw new BankError([`${path}: ${cause}`]);
   };
 }
-
-export function decodeText({ path, bytes }: FolderFile): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new BankError([`${path}: is not UTF-8 text; save it again as UTF-8 (in a spreadsheet, "CSV UTF-8")`]);
-  }
-}

@@ -1,7 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { MAX_ID_LENGTH } from '../limits';
 import { quoted, type Problems } from '../problems';
-import { decodeText, type FolderFile } from './files';
+import type { FolderFile } from './files';
+import { decodeText, toOneLine } from './text';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE = 20;
@@ -19,7 +20,7 @@ interface Header {
 export class Row {
   constructor(
     private readonly path: string,
-    readonly line: number,
+    private readonly line: number,
     private readonly columns: readonly string[],
     private readonly cells: readonly string[],
     private readonly problems: Problems,
@@ -30,7 +31,7 @@ export class Row {
   }
 
   cell(column: string): string {
-    return (this.cells[this.columns.indexOf(column)] ?? '').trim().normalize('NFC');
+    return toOneLine(this.cells[this.columns.indexOf(column)] ?? '');
   }
 
   optionalText(column: string, maxLength: number): string {
@@ -71,7 +72,8 @@ export function readTable(file: FolderFile, shape: TableShape, problems: Problem
   let lastLine = headerLine;
 
   function takeRecord(cells: string[], endLine: number): null {
-    const row = new Row(file.path, lastLine + 1, columns, cells, problems);
+    const line = lastLine + 1;
+    const row = new Row(file.path, line, columns, cells, problems);
     lastLine = headerLine + endLine;
     if (cells.every((cell) => cell === '')) return null;
     if (lineById.size === shape.maxRows) problems.stop(file.path, `has more than the limit of ${shape.maxRows} rows`);
@@ -82,7 +84,7 @@ export function readTable(file: FolderFile, shape: TableShape, problems: Problem
     } else if (firstLine !== undefined && id !== '') {
       row.report(`id ${quoted(id)} is repeated; it is also on line ${firstLine}`);
     } else {
-      lineById.set(id, row.line);
+      lineById.set(id, line);
       onRow(row);
     }
     return null;
@@ -132,5 +134,5 @@ function findHeader(path: string, text: string, required: readonly string[], pro
 function columnNames(line: string, delimiter: string): string[] {
   const options = { delimiter, trim: true, skip_records_with_error: true };
   const [cells = []] = parse(line.slice(0, MAX_ROW_LENGTH), options);
-  return cells.map((cell) => cell.trim().toLowerCase());
+  return cells.map((cell) => toOneLine(cell).toLowerCase());
 }

@@ -9,7 +9,8 @@ export function readTopics(file: FolderFile, problems: Problems): Topic[] {
   const topics: Topic[] = [];
   readTable(file, { required: ['id', 'order', 'it'], maxRows: MAX_TOPICS }, problems, (row) => {
     const order = row.cell('order');
-    if (!/^\d{1,6}$/.test(order)) row.report(`order ${quoted(order)} must be a whole number`);
+    if (order === '' || !Number.isSafeInteger(Number(order)))
+      row.report(`order ${quoted(order)} must be a whole number`);
     const names: Texts = { it: row.text('it', MAX_NAME_LENGTH) };
     for (const language of LANGUAGES) {
       const name = language !== 'it' && row.optionalText(language, MAX_NAME_LENGTH);

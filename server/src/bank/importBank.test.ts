@@ -1,0 +1,159 @@
+import { appendFile, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { mediaPath } from '../media/files';
+import { startTestServer } from '../testing/server';
+import { createTestStore } from '../testing/store';
+import { catalogOf } from './catalog';
+import { writeFolder } from './folder/writeFolder';
+import { ensureBank, importBank } from './importBank';
+import { formatReport } from './report';
+import { SAMPLE_BANK_DIR } from './sampleBank';
+import { changeBank, readBank } from './testing/bankFolder';
+import { downloadBank } from './testing/download';
+
+const sample = await readBank(SAMPLE_BANK_DIR);
+/** The sample's content, passed off as a real bank. */
+const real = {
+  ...sample,
+  about: { title: 'Prova', edition: '2030', sample: false },
+  statements: sample.statements.map((statement) => ({ ...statement, id: statement.id.replace('sample-', 'q') })),
+};
+const pictured = real.statements.find(({ imageKey }) => imageKey);
+
+let server, catalog, scratch;
+
+async function folderOf(bank) {
+  const dir = await mkdtemp(join(scratch, 'bank-'));
+  await writeFolder(dir, bank);
+  return dir;
+}
+
+const load = async (bank) => importBank(server.context, await folderOf(bank));
+
+beforeEach(async () => {
+  scratch = await mkdtemp(join(tmpdir(), 'bank-import-'));
+  server = await startTestServer();
+  catalog = catalogOf(server.context);
+});
+
+afterEach(async () => {
+  await server.close();
+  await rm(scratch, { recursive: true });
+});
+
+test('the sample serves until a real bank comes, and leaves only its answer key', async () => {
+  const { bankVersion } = await ensureBank(server.context);
+  expect((await catalog.current()).manifest.sample).toBe(true);
+
+  expect(await load(real)).toMatchObject({ changed: true, questions: real.statements.length, retired: 0 });
+  expect(await ensureBank(server.context)).toBeNull();
+  const [{ id, correct }] = sample.statements;
+  expect((await catalog.current()).questions.has(id)).toBe(false);
+  expect((await catalog.edition(bankVersion)).questions.get(id).correct).toBe(correct);
+  await expect(load(sample)).rejects.toThrow('a sample cannot replace a real bank');
+});
+
+test('equal content keeps its bankVersion, from the same folder or another', async () => {
+  const dir = await folderOf(real);
+  const first = await importBank(server.context, dir);
+  expect(await importBank(server.context, dir)).toEqual({ ...first, changed: false });
+  expect(await load({ ...real, statements: real.statements.toReversed() })).toEqual({ ...first, changed: false });
+});
+
+test('bad input changes nothing', async () => {
+  const { bankVersion } = await ensureBank(server.context);
+  const files = await readdir(server.context.settings.mediaDir);
+  const dir = await folderOf(real);
+  await appendFile(join(dir, 'translations/fr.csv'), `${pictured.id},encore\n`);
+  await expect(importBank(server.context, dir)).rejects.toThrow('is repeated');
+  expect((await catalog.current()).bankVersion).toBe(bankVersion);
+  expect(await readdir(server.context.settings.mediaDir)).toEqual(files);
+});
+
+test('each edition keeps its own answers, and going back gives the earlier bankVersion', async () => {
+  const first = await load(real);
+  const second = await load(changeBank(real, { flip: [pictured.id] }));
+  const answerIn = async ({ bankVersion }) => (await catalog.edition(bankVersion)).questions.get(pictured.id).correct;
+  expect([await answerIn(first), await answerIn(second)]).toEqual([pictured.correct, !pictured.correct]);
+  expect(await load(real)).toEqual(first);
+  expect((await catalog.current()).bankVersion).toBe(first.bankVersion);
+});
+
+test('a dropped question stays, retired, with its texts, topic and figure, until it returns', async () => {
+  const first = await load(real);
+  const statements = real.statements.filter((s) => s.topicId !== pictured.topicId && s.imageKey !== pictured.imageKey);
+  const smaller = { ...real, statements, topics: real.topics.filter(({ id }) => id !== pictured.topicId) };
+  await load(smaller);
+  const report = await load(changeBank(smaller, { edition: '2031' }));
+  expect(report).toMatchObject({ questions: statements.length, retired: real.statements.length - statements.length });
+
+  const edition = await catalog.current();
+  const { texts, ...question } = pictured;
+  expect(edition.questions.get(pictured.id)).toEqual({ ...question, retired: true });
+  expect(await catalog.textsOf(edition, [pictured.id, 'unknown'])).toEqual(new Map([[pictured.id, texts]]));
+  expect(edition.manifest.topics).toContainEqual(real.topics.find(({ id }) => id === pictured.topicId));
+  const { figures } = await downloadBank(server, (await server.addSchool()).teacher);
+  expect(figures.get(pictured.imageKey)).toEqual(real.figures.get(pictured.imageKey));
+
+  expect((await load(real)).bankVersion).toBe(first.bankVersion);
+});
+
+test('a language that the bank loses is not kept alive by retired questions', async () => {
+  await load(real);
+  await load({ ...real, statements: real.statements.slice(1).map((s) => ({ ...s, texts: { it: s.texts.it } })) });
+  expect(Object.keys((await catalog.current()).manifest.texts)).toEqual(['it']);
+});
+
+test('importing again restores a figure whose file was lost', async () => {
+  const dir = await folderOf(real);
+  await importBank(server.context, dir);
+  await rm(mediaPath(server.context.settings, pictured.imageKey));
+  await importBank(server.context, dir);
+  const reply = await server.call((await server.addSchool()).teacher, `GET /media/${pictured.imageKey}`);
+  expect(reply.rawPayload).toEqual(real.figures.get(pictured.imageKey));
+});
+
+test('imports at the same moment lose no question, and the sample never wins', async () => {
+  const halves = [real.statements.slice(0, 50), real.statements.slice(50)];
+  const dirs = await Promise.all(halves.map((statements) => folderOf({ ...real, statements })));
+  await Promise.all([ensureBank(server.context), ...dirs.map((dir) => importBank(server.context, dir))]);
+  expect([...(await catalog.current()).questions.keys()].sort()).toEqual(real.statements.map(({ id }) => id).sort());
+});
+
+test('a running server offers what another connection imported', async () => {
+  const store = await createTestStore();
+  const [running, importer] = [await startTestServer({ store }), await startTestServer({ store })];
+  try {
+    const { teacher } = await running.addSchool();
+    const old = await ensureBank(running.context);
+    expect((await catalogOf(running.context).current()).bankVersion).toBe(old.bankVersion);
+    const { bankVersion } = await importBank(importer.context, await folderOf(real));
+    const offer = await running.call(teacher, `GET /bank?bankVersion=${old.bankVersion}`);
+    expect(offer.json().bankVersion).toBe(bankVersion);
+    expect((await catalogOf(running.context).current()).bankVersion).toBe(bankVersion);
+  } finally {
+    await Promise.all([running.close(), importer.close()]);
+    await store.remove();
+  }
+});
+
+test.each(['0000000000000000', '', '\0'])('%j is no edition', async (bankVersion) => {
+  expect(await catalog.edition(bankVersion)).toBeUndefined();
+});
+
+test('the report gives coverage by category and language, and what was skipped', async () => {
+  const dir = await folderOf({
+    ...real,
+    statements: [
+      { ...pictured, id: '1', categories: ['A1', 'B'], texts: { it: 'Uno', fr: 'Un' } },
+      { ...pictured, id: '2', categories: ['B'], texts: { it: 'Due', de: 'Zwei' } },
+    ],
+  });
+  await appendFile(join(dir, 'translations/fr.csv'), '9,Neuf\n');
+  const text = formatReport(await importBank(server.context, dir));
+  expect(text).toMatch(/it +fr +de +en .*\n +AM +0 +0 +0 +0 .*\n +A1 +1 +1 +0 +0 .*\n +B +2 +1 +1 +0 /);
+  expect(text).toContain('translations/fr.csv: skipped 1 with an unknown id');
+  expect(text).toContain('Category AM has fewer than the 30 questions');
+});
