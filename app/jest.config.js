@@ -20,7 +20,7 @@ function project(platform) {
       ],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@native-html|gifted-charts-core|'),
+      pattern.replace('(?!(', '(?!(@native-html|stringify-entities|character-entities|gifted-charts-core|'),
     ),
   };
 }

@@ -1,9 +1,3 @@
-import { pathToFileURL } from 'node:url';
-import { buildStale, TARGETS } from './build/targets';
-import { CLI_FILE } from './lib/paths';
+import { buildAndServe } from './lib/serve';
 
-await buildStale(TARGETS);
-
-// Served from this process, so that a signal sent to `npm start` reaches the server.
-process.argv = [process.execPath, CLI_FILE, 'serve', ...process.argv.slice(2)];
-await import(pathToFileURL(CLI_FILE).href);
+await buildAndServe(process.argv.slice(2));

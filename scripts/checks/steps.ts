@@ -1,0 +1,79 @@
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { expo } from '../lib/expo';
+import { APP_DIR, CACHE_DIR, ROOT } from '../lib/paths';
+import { startThrowawayPostgres } from '../lib/postgres';
+import { run } from '../lib/run';
+import { NO_TESTS, readJestReport, readPlaywrightReport, settle, type Tally } from './tally';
+
+export interface Outcome {
+  tally: Tally;
+  output: string;
+}
+
+const HALF_THE_CORES = Math.max(1, Math.floor(availableParallelism() / 2));
+const ONE_CHECK: Tally = { ...NO_TESTS, passed: 1 };
+
+const tool = (name: string): string => join(ROOT, 'node_modules/.bin', name);
+const reportFile = (name: string): string => join(CACHE_DIR, `${name}-report.json`);
+
+async function check(name: string, ...args: string[]): Promise<Outcome> {
+  const { ok, output } = await run(tool(name), args);
+  return { tally: settle(ok ? ONE_CHECK : NO_TESTS, ok), output };
+}
+
+async function suite(name: string, args: string[], report: string, env?: NodeJS.ProcessEnv): Promise<Outcome> {
+  rmSync(report, { force: true });
+  const { ok, output } = await run(tool(name), args, { env });
+  const read = name === 'playwright' ? readPlaywrightReport : readJestReport;
+  return { tally: settle(existsSync(report) ? read(readFileSync(report, 'utf8')) : NO_TESTS, ok), output };
+}
+
+function browserTests(): Promise<Outcome> {
+  const report = reportFile('browser');
+  const args = ['test', `--workers=${HALF_THE_CORES + 1}`, '--reporter=list,json'];
+  return suite('playwright', args, report, { PLAYWRIGHT_JSON_OUTPUT_FILE: report });
+}
+
+function phoneTests(): Promise<Outcome> {
+  const report = reportFile('phone');
+  return suite('jest', ['--config=app/jest.config.js', '--runInBand', '--json', `--outputFile=${report}`], report);
+}
+
+function nodeTests(name: string, folders: string[], databaseUrl?: string): Promise<Outcome> {
+  const report = reportFile(name);
+  const reporters = ['--reporter=default', '--reporter=json', `--outputFile=${report}`];
+  const args = ['run', `--maxWorkers=${HALF_THE_CORES}`, ...reporters, ...folders];
+  return suite('vitest', args, report, { TEST_DATABASE_URL: databaseUrl });
+}
+
+async function postgresTests(): Promise<Outcome> {
+  const url = process.env.TEST_DATABASE_URL ?? (await startThrowawayPostgres({ durable: false }));
+  return nodeTests('postgres', [join(ROOT, 'server/')], url);
+}
+
+/** Catches an import that only the web accepts, and syntax that Hermes lacks. */
+async function hermesExports(): Promise<Outcome> {
+  const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  if (!hasCompiler) console.log('Hermes has no compiler for Linux on Arm: the phone bundles stay JavaScript.');
+  const outputDir = join(APP_DIR, '.expo/phones');
+  const args = ['export', '--platform=ios', '--platform=android', `--output-dir=${outputDir}`];
+  const output = await expo([...args, `--max-workers=${HALF_THE_CORES}`, ...(hasCompiler ? [] : ['--no-bytecode'])]);
+  rmSync(outputDir, { recursive: true });
+  return { tally: ONE_CHECK, output };
+}
+
+/** The longest first, so that the short ones fill the gaps. */
+export const STEPS: Record<string, () => Promise<Outcome>> = {
+  browser: browserTests,
+  unit: () => nodeTests('unit', []),
+  phone: phoneTests,
+  postgres: postgresTests,
+  hermes: hermesExports,
+  lint: () => check('eslint', '--max-warnings=0', '.'),
+  types: () => check('tsc', '--build', 'core', 'server', 'app', 'scripts', 'e2e'),
+};
+
+/** How many steps run at once. */
+export const LANES = HALF_THE_CORES + 1;
