@@ -29,7 +29,10 @@ export async function convertCopies(copiesDir: string): Promise<WritableBank> {
   function toStatement(list: List, copied: CopiedStatement): Statement {
     const { id, group, correct, figurePath, text } = copied;
     const texts: Texts = { it: text };
-    for (const [language, textsById] of translations) texts[language] = textsById.get(id);
+    for (const [language, textsById] of translations) {
+      const translation = textsById.get(id);
+      if (translation) texts[language] = translation;
+    }
     const imageKey = figurePath && `${list.toLowerCase()}-${basename(figurePath)}`;
     if (imageKey) figurePaths.set(imageKey, figurePath);
     const topicId = topicIdOf(list, copied);
