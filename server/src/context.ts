@@ -1,4 +1,4 @@
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { migrate } from './database/migrate';
 import { openDatabase } from './database/open';
 import type { Database } from './database/tables';
@@ -16,6 +16,7 @@ export interface Context {
 /** Opens and migrates the store. The caller ends with `context.db.destroy()`. */
 export async function openContext(settings: Settings): Promise<Context> {
   await mkdir(settings.mediaDir, { recursive: true, mode: 0o700 });
+  await access(settings.mediaDir, constants.W_OK);
   const db = await openDatabase(settings);
   try {
     await migrate(db);

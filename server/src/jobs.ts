@@ -1,6 +1,5 @@
 import { perContext, type Context } from './context';
-
-const JOB_INTERVAL_MS = 60_000;
+import { MINUTE_MS } from './durations';
 
 type Job = () => Promise<void>;
 
@@ -21,7 +20,7 @@ export function startJobs(context: Context, onError: (error: unknown) => void): 
   let running = runJobs(context, onError);
   const timer = setInterval(() => {
     running = running.then(() => runJobs(context, onError));
-  }, JOB_INTERVAL_MS);
+  }, MINUTE_MS);
   return (): Promise<void> => {
     clearInterval(timer);
     return running;

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { number, object, string } from 'yup';
 
 export interface Settings {
@@ -7,11 +8,12 @@ export interface Settings {
   dataDir: string;
   /** Figures, pictures and video; several servers on one database must share it. */
   mediaDir: string;
+  webDir: string;
   /** PostgreSQL; null means SQLite in `dataDir`. */
   databaseUrl: string | null;
   /** The addresses or ranges of reverse proxies whose `X-Forwarded-*` headers are believed. */
   trustedProxies: string[];
-  /** Requests a minute that one process takes from one client. */
+  /** Requests a minute that one process takes from one user, or from one address without a token. */
   rateLimit: number;
   logLevel: string;
 }
@@ -23,9 +25,11 @@ const environmentSchema = object({
   PORT: wholeNumber.min(0).max(65535).default(3000),
   HOST: string().default('127.0.0.1'),
   DATA_DIR: string().default('data'),
+  // The same path from this source file and from the bundle in server/dist.
+  WEB_DIR: string().default(fileURLToPath(new URL('../../app/dist', import.meta.url))),
   DATABASE_URL: string().matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
   TRUST_PROXY: string().default(''),
-  RATE_LIMIT: wholeNumber.min(1).default(3000),
+  RATE_LIMIT: wholeNumber.min(1).default(6000),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('warn'),
 });
 
@@ -38,6 +42,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     host: values.HOST,
     dataDir,
     mediaDir: path.join(dataDir, 'media'),
+    webDir: path.resolve(values.WEB_DIR),
     databaseUrl: values.DATABASE_URL ?? null,
     trustedProxies: values.TRUST_PROXY.split(/[\s,]+/).filter(Boolean),
     rateLimit: values.RATE_LIMIT,

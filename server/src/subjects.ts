@@ -1,8 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from './accounts/routes';
+import { schoolRoutes } from './accounts/schoolRoutes';
 import { attemptRoutes } from './attempts/routes';
 import type { Context } from './context';
 import { mediaRoutes } from './media/routes';
+import { webRoutes } from './web/routes';
 import { bankRoutes } from './bank/routes';
 import { uploadRoutes } from './uploads/routes';
 import { sheetRoutes } from './sheets/routes';
@@ -17,6 +19,7 @@ import { notificationRoutes } from './notifications/routes';
 /** Each is registered in a scope of its own, so its body parsers and hooks touch no other subject. */
 export const SUBJECTS: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   accountRoutes,
+  schoolRoutes,
   attemptRoutes,
   mediaRoutes,
   bankRoutes,
@@ -29,4 +32,5 @@ export const SUBJECTS: ((app: FastifyInstance, context: Context) => void | Promi
   sessionRoutes,
   slotRoutes,
   notificationRoutes,
+  webRoutes,
 ];

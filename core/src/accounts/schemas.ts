@@ -30,6 +30,19 @@ export const usernameRule = string()
   .required()
   .matches(/^\s{0,20}[\p{L}\p{M}\p{N}._@-]{2,60}\s{0,20}$/u, '${path} must be 2 to 60 letters, digits or . _ @ -');
 
+function isTimeZone(timeZone: string | undefined): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const newSchoolSchema = object({
+  name: displayNameRule,
+  timeZone: string().required().test('timeZone', '${path} must be an IANA zone, such as Europe/Rome', isTimeZone),
+});
+export const newTeacherSchema = object({ username: usernameRule, displayName: displayNameRule });
 export const joinSchema = object({
   code,
   category,
@@ -51,6 +64,8 @@ export const profileChangeSchema = object({
   pushToken: string().max(500).matches(VISIBLE_TEXT).nullable(),
 });
 
+export type NewSchool = InferType<typeof newSchoolSchema>;
+export type NewTeacher = InferType<typeof newTeacherSchema>;
 export type JoinRequest = InferType<typeof joinSchema>;
 export type SignInRequest = InferType<typeof signInSchema>;
 export type PasswordReset = InferType<typeof passwordResetSchema>;

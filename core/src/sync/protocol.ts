@@ -20,4 +20,6 @@ export interface SyncReply {
   errorRecords: ErrorRecord[];
   cursor: string;
   more: boolean;
+  /** The cursor was not known, as after a restore: the server may lack what it once accepted, so send it all again. */
+  restarted?: true;
 }

@@ -18,4 +18,6 @@ export interface AccountTables {
     createdAt: number;
   };
   tokens: { hash: string; userId: string; lastUsedAt: number };
+  knownAddresses: { userId: string; addressHash: string; lastUsedAt: number };
+  failedGuesses: { key: string; forgottenAt: number };
 }

@@ -1,8 +1,12 @@
 import type { User } from '@quiz/core/accounts/user';
-import type { Context } from '../context';
+import { perContext, type Context } from '../context';
+import { batched } from '../database/batch';
 import type { Database } from '../database/tables';
+import { DAY_MS } from '../durations';
 import { digest, randomToken } from './secrets';
 import { selectUsers, toUser } from './users';
+
+const IDLE_LIFETIME_MS = 180 * DAY_MS;
 
 export async function issueToken(db: Database, userId: string, now: number): Promise<string> {
   const token = randomToken();
@@ -13,10 +17,38 @@ export async function issueToken(db: Database, userId: string, now: number): Pro
   return token;
 }
 
-export async function userOfToken({ db }: Context, token: string): Promise<User | undefined> {
-  const row = await selectUsers(db)
+async function usersOfHashes({ db, now }: Context, hashes: readonly string[]): Promise<(User | null)[]> {
+  const rows = await selectUsers(db)
     .innerJoin('tokens', 'tokens.userId', 'users.id')
-    .where('tokens.hash', '=', digest(token))
-    .executeTakeFirst();
-  return row && toUser(row);
+    .select(['hash', 'lastUsedAt'])
+    .where('hash', 'in', hashes)
+    .where('lastUsedAt', '>', now() - IDLE_LIFETIME_MS)
+    .execute();
+  // Use is noted once a day, so that reading does not cost a write.
+  const unnoted = rows.filter(({ lastUsedAt }) => lastUsedAt < now() - DAY_MS).map(({ hash }) => hash);
+  if (unnoted.length > 0)
+    await db.updateTable('tokens').set({ lastUsedAt: now() }).where('hash', 'in', unnoted).execute();
+  const users = new Map(rows.map((row) => [row.hash, toUser(row)]));
+  return hashes.map((hash) => users.get(hash) ?? null);
+}
+
+const lookupOf = perContext((context) => batched((hashes: readonly string[]) => usersOfHashes(context, hashes)));
+
+export function userOfToken(context: Context, token: string): Promise<User | null> {
+  return lookupOf(context)(digest(token));
+}
+
+export async function revokeToken(db: Database, token: string): Promise<void> {
+  await db.deleteFrom('tokens').where('hash', '=', digest(token)).execute();
+}
+
+export async function revokeTokensOf(db: Database, userId: string, keptToken: string = ''): Promise<void> {
+  await db.deleteFrom('tokens').where('userId', '=', userId).where('hash', '!=', digest(keptToken)).execute();
+}
+
+export async function forgetIdleTokens({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('tokens')
+    .where('lastUsedAt', '<=', now() - IDLE_LIFETIME_MS)
+    .execute();
 }

@@ -26,7 +26,9 @@ export function selectUsers(db: Database): SelectQueryBuilder<Tables, 'users' | 
 }
 
 export function toUser(row: UserRow): User {
-  return { ...row, createdAt: new Date(row.createdAt).toISOString() };
+  const { id, role, username, displayName, schoolId, schoolName, timeZone, category, language } = row;
+  const createdAt = new Date(row.createdAt).toISOString();
+  return { id, role, username, displayName, schoolId, schoolName, timeZone, category, language, createdAt };
 }
 
 export async function readUser(db: Database, id: string): Promise<User> {
@@ -40,6 +42,12 @@ export async function readStudent(db: Database, schoolId: string, id: string): P
   const row = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();
   if (row?.role !== 'student' || row.schoolId !== schoolId) throw notFound('student');
   return toUser(row);
+}
+
+export type Account = Tables['users'];
+
+export function findAccount(db: Database, typedUsername: string): Promise<Account | undefined> {
+  return db.selectFrom('users').selectAll().where('username', '=', normalizeUsername(typedUsername)).executeTakeFirst();
 }
 
 export async function createUser(db: Database, user: NewUser): Promise<User> {

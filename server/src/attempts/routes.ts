@@ -1,4 +1,57 @@
+import { fromErrorRecord, toErrorRecord } from '@quiz/core/quiz/progress';
+import { MAX_ATTEMPTS_PER_SYNC, MAX_RECORDS_PER_SYNC, type SyncReply } from '@quiz/core/sync/protocol';
+import { syncRequestSchema } from '@quiz/core/sync/schemas';
 import type { FastifyInstance } from 'fastify';
+import { catalogOf } from '../bank/catalog';
 import type { Context } from '../context';
+import { Failure } from '../http/failure';
+import { allow, callerOf } from '../http/guards';
+import { validate } from '../http/validate';
+import { changesSince } from './changes';
+import { positionOf, toCursor } from './cursor';
+import { regrade } from './regrade';
+import { fromAttemptRow, fromProgressRow } from './rows';
+import { saveUpload } from './save';
 
-export function attemptRoutes(_app: FastifyInstance, _context: Context): void {}
+const BODY_LIMIT_BYTES = 3 * 1024 * 1024;
+
+type UncheckedBody = Record<string, unknown> | undefined;
+
+function refuseLongList(body: UncheckedBody, field: string, most: number): void {
+  const list = body?.[field];
+  if (Array.isArray(list) && list.length > most) {
+    throw new Failure(413, 'too_large', `Send at most ${most} ${field} at a time`, field);
+  }
+}
+
+async function sync(context: Context, userId: string, body: UncheckedBody): Promise<SyncReply> {
+  refuseLongList(body, 'attempts', MAX_ATTEMPTS_PER_SYNC);
+  refuseLongList(body, 'errorRecords', MAX_RECORDS_PER_SYNC);
+  const { attempts: claims = [], errorRecords = [], cursor } = validate(syncRequestSchema, body);
+  const { attempts, rejected, agreedIds } = await regrade(catalogOf(context), claims);
+  const progress = errorRecords.map((record) =>
+    fromErrorRecord({ ...record, lastCorrectAt: record.lastCorrectAt ?? null }),
+  );
+
+  const saved = await saveUpload(context, { userId, attempts, progress });
+
+  const position = cursor ? await positionOf(context.db, cursor, saved.before) : 0;
+  const changes = await changesSince(context.db, position ?? 0, saved);
+  return {
+    accepted: attempts.map(({ id }) => id).filter((id) => !saved.takenIds.includes(id)),
+    rejected: [...rejected, ...saved.takenIds.map((id) => ({ id, code: 'id_taken' as const }))],
+    attempts: changes.attempts.filter(({ id }) => !agreedIds.has(id)).map(fromAttemptRow),
+    errorRecords: changes.records.map(fromProgressRow).map(toErrorRecord),
+    cursor: toCursor(changes.position, saved.after),
+    more: changes.position < saved.after.seq,
+    restarted: position === undefined || undefined,
+  };
+}
+
+export function attemptRoutes(app: FastifyInstance, context: Context): void {
+  app.post<{ Body: UncheckedBody }>(
+    '/attempts/sync',
+    { ...allow('signedIn'), bodyLimit: BODY_LIMIT_BYTES },
+    (request) => sync(context, callerOf(request).id, request.body),
+  );
+}

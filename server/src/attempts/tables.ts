@@ -1,1 +1,42 @@
-export interface AttemptTables {}
+import type { AttemptMode } from '@quiz/core/quiz/attempt';
+
+/** Each user's changes are numbered in one sequence, in the order of their commits. */
+interface Sequenced {
+  userId: string;
+  seq: number;
+}
+
+export interface AttemptRow extends Sequenced {
+  id: string;
+  mode: AttemptMode;
+  cardId: string | null;
+  bankVersion: string;
+  sample: 0 | 1;
+  /** Separated by spaces. */
+  questionIds: string;
+  /** "T", "F" or "-" for each question. */
+  given: string;
+  answerKey: string;
+  errors: number;
+  startedAt: string;
+  finishedAt: string;
+  finishedAtMs: number;
+}
+
+export interface ProgressRow extends Sequenced {
+  questionId: string;
+  wrongCount: number;
+  lastWrongAt: number;
+  lastCorrectAt: number;
+}
+
+/** Where one sync's changes end. The random tag tells this history from one that a restore has replaced. */
+export interface SyncPoint extends Sequenced {
+  tag: string;
+}
+
+export interface AttemptTables {
+  attempts: AttemptRow;
+  progress: ProgressRow;
+  syncPoints: SyncPoint;
+}

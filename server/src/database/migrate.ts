@@ -1,4 +1,4 @@
-import { Migrator, type Migration } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import * as accounts from './migrations/001-accounts';
 import * as attempts from './migrations/002-attempts';
 import * as bank from './migrations/003-bank';
@@ -11,7 +11,6 @@ import * as video from './migrations/009-video';
 import * as sessions from './migrations/010-sessions';
 import * as slots from './migrations/011-slots';
 import * as notifications from './migrations/012-notifications';
-import { currentSchema } from './open';
 import type { Database } from './tables';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -29,9 +28,20 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-notifications': notifications,
 };
 
+/** The last migration that the database has had. Refuses data that a newer release has written. */
+export async function schemaVersion(db: Database): Promise<string | undefined> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return undefined;
+  const { rows } = await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
+  const applied = rows.map(({ name }) => name).sort();
+  if (applied.some((name) => !(name in MIGRATIONS))) {
+    throw new Error('This data was written by a newer release. Upgrade driving-theory-quiz to open it.');
+  }
+  return applied.at(-1);
+}
+
 export async function migrate(db: Database): Promise<void> {
-  const migrationTableSchema = await currentSchema(db);
-  const migrator = new Migrator({ db, migrationTableSchema, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+  if ((await schemaVersion(db)) === Object.keys(MIGRATIONS).at(-1)) return;
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
   if (error) throw error;
 }

@@ -1,24 +1,30 @@
 import path from 'node:path';
 import { Kysely, sql, SqliteAdapter } from 'kysely';
 import type { Settings } from '../settings';
+import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database } from './tables';
 
 export const SQLITE_FILE = 'school.sqlite';
 
+export function openSqlite(file: string): Database {
+  return new Kysely({ dialect: sqliteDialect(file) });
+}
+
+/** Connects at once, so that a wrong setting is named as such. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
-  if (!databaseUrl) return new Kysely({ dialect: sqliteDialect(path.join(dataDir, SQLITE_FILE)) });
-  const { postgresDialect } = await import('./postgres');
-  return new Kysely({ dialect: postgresDialect(databaseUrl) });
+  const file = path.join(dataDir, SQLITE_FILE);
+  const db: Database = databaseUrl ? new Kysely({ dialect: postgresDialect(databaseUrl) }) : openSqlite(file);
+  try {
+    await sql`select 1`.execute(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot open the database in ${databaseUrl ? 'DATABASE_URL' : file}: ${message || code}`);
+  }
 }
 
-export function isSqlite(db: Database): boolean {
+export function isSqlite(db: Pick<Database, 'getExecutor'>): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
-}
-
-/** The PostgreSQL schema that holds our tables; SQLite has none. */
-export async function currentSchema(db: Database): Promise<string | undefined> {
-  if (isSqlite(db)) return undefined;
-  const { rows } = await sql<{ name: string }>`select current_schema() as name`.execute(db);
-  return rows[0]?.name;
 }

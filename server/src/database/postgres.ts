@@ -1,7 +1,21 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { PostgresDialect, PostgresIntrospector, sql } from 'kysely';
+import type { DatabaseIntrospector, DatabaseMetadataOptions, Dialect, Kysely, TableMetadata } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Kysely's own lists every schema's tables: it would take a neighbour's for ours, and fail when one is dropped. */
+function ownSchemaIntrospector(db: Kysely<unknown>): DatabaseIntrospector {
+  async function getTables(options?: DatabaseMetadataOptions): Promise<TableMetadata[]> {
+    const { rows } = await sql<TableMetadata>`
+      select table_name as name, false as "isView",
+        json_agg(json_build_object('name', column_name, 'dataType', data_type, 'isNullable', is_nullable = 'YES',
+          'hasDefaultValue', column_default is not null, 'isAutoIncrementing', false) order by ordinal_position) as columns
+      from information_schema.columns where table_schema = current_schema() group by table_name`.execute(db);
+    return rows.filter(({ name }) => options?.withInternalKyselyTables || !name.startsWith('kysely_'));
+  }
+  return Object.assign(new PostgresIntrospector(db), { getTables });
+}
 
 export function postgresDialect(connectionString: string): Dialect {
   // Big integers here are instants and counts, which a double holds exactly; SQLite gives numbers too.
@@ -10,5 +24,5 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   // A dropped connection fails its own query and is replaced; unheard, its error would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  return Object.assign(new PostgresDialect({ pool }), { createIntrospector: ownSchemaIntrospector });
 }

@@ -1,5 +1,6 @@
 import type { FailureBody } from '@quiz/core/failure';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { SECOND_MS } from '../durations';
 
 /** A refusal that the caller can act on. A route answers with it; a command prints its message. */
 export class Failure extends Error {
@@ -21,6 +22,20 @@ export function invalidRequest(message: string, field?: string): Failure {
   return new Failure(400, 'invalid_request', message, field);
 }
 
+export function unauthorized(): Failure {
+  return new Failure(401, 'unauthorized', 'Sign in first');
+}
+
+export class TooManyTries extends Failure {
+  readonly retryAfterSeconds: number;
+
+  constructor(waitMs: number) {
+    const seconds = Math.ceil(waitMs / SECOND_MS);
+    super(429, 'too_many_tries', `Too many tries; wait ${seconds} s`);
+    this.retryAfterSeconds = seconds;
+  }
+}
+
 const CODES_BY_STATUS: Record<number, string> = { 403: 'forbidden', 404: 'not_found', 413: 'too_large' };
 
 function toFailure(error: FastifyError | Failure): Failure {
@@ -33,6 +48,7 @@ function toFailure(error: FastifyError | Failure): Failure {
 export function replyWithFailure(error: FastifyError | Failure, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, field } = toFailure(error);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (error instanceof TooManyTries) void reply.header('retry-after', error.retryAfterSeconds);
   const body: FailureBody = { code, message, field };
   void reply.status(status).header('cache-control', 'no-store').type('application/json').send(body);
 }

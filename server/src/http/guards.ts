@@ -2,7 +2,8 @@ import type { Role, User } from '@quiz/core/accounts/user';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { userOfToken } from '../accounts/tokens';
 import type { Context } from '../context';
-import { Failure } from './failure';
+import { Failure, unauthorized } from './failure';
+import { rateLimiter } from './rateLimit';
 
 export type Access = 'anyone' | 'signedIn' | Role;
 
@@ -24,24 +25,19 @@ export function allow(access: Access): { config: { access: Access } } {
   return { config: { access } };
 }
 
-function unauthorized(): Failure {
-  return new Failure(401, 'unauthorized', 'Sign in first');
-}
-
 export function callerOf(request: FastifyRequest): User {
   if (!request.caller) throw unauthorized();
   return request.caller;
 }
 
 export function tokenOf(request: FastifyRequest): string {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw unauthorized();
-  return token;
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
 export function guardRoutes(app: FastifyInstance, context: Context): void {
   app.decorate('accessByRoute', new Map<string, Access>());
   app.decorateRequest('caller', null);
+  const limitRate = rateLimiter(app, context.settings.rateLimit);
 
   app.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.access) throw new Error(`${String(method)} ${url} does not say who may call it`);
@@ -50,9 +46,11 @@ export function guardRoutes(app: FastifyInstance, context: Context): void {
 
   // Runs before the body is read, so a stranger's upload costs nothing.
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
-    if (request.is404 || access === 'anyone') return;
-    request.caller = (await userOfToken(context, tokenOf(request))) ?? null;
+    const { access = 'anyone' } = request.routeOptions.config;
+    const token = tokenOf(request);
+    if (token) request.caller = await userOfToken(context, token);
+    await limitRate(request);
+    if (access === 'anyone') return;
     const { role } = callerOf(request);
     if (access !== 'signedIn' && access !== role) throw new Failure(403, 'forbidden', `Only a ${access} may do this`);
   });

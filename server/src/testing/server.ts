@@ -1,11 +1,8 @@
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
-import { Kysely } from 'kysely';
 import { buildApp } from '../app';
 import type { Context } from '../context';
 import { migrate } from '../database/migrate';
-import { openDatabase } from '../database/open';
-import { sqliteDialect } from '../database/sqlite';
-import type { Database } from '../database/tables';
+import { openDatabase, openSqlite } from '../database/open';
 import { runJobs } from '../jobs';
 import type { Settings } from '../settings';
 import { addFaultSwitch, type FaultSwitch } from './faults';
@@ -48,7 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const store = options.store ?? (await createTestStore());
   const settings = { ...store.settings, ...options.settings };
   const inMemory = !settings.databaseUrl && !options.store;
-  const db: Database = inMemory ? new Kysely({ dialect: sqliteDialect(':memory:') }) : await openDatabase(settings);
+  const db = inMemory ? openSqlite(':memory:') : await openDatabase(settings);
   await migrate(db);
 
   let stoppedAt: number | undefined;

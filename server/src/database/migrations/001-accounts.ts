@@ -33,4 +33,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('lastUsedAt', 'bigint', (column) => column.notNull())
     .execute();
   await db.schema.createIndex('tokensByUser').on('tokens').column('userId').execute();
+
+  await db.schema
+    .createTable('knownAddresses')
+    .addColumn('userId', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+    .addColumn('addressHash', 'text', (column) => column.notNull())
+    .addColumn('lastUsedAt', 'bigint', (column) => column.notNull())
+    .addPrimaryKeyConstraint('knownAddressesKey', ['userId', 'addressHash'])
+    .execute();
+
+  await db.schema
+    .createTable('failedGuesses')
+    .addColumn('key', 'text', (column) => column.primaryKey())
+    .addColumn('forgottenAt', 'bigint', (column) => column.notNull())
+    .execute();
 }

@@ -1,0 +1,45 @@
+import type { StudentSummary } from '@quiz/core/accounts/replies';
+import type { FastifyInstance } from 'fastify';
+import { lastSimulationsByStudent } from '../attempts/summary';
+import type { Context } from '../context';
+import { allow, callerOf } from '../http/guards';
+import { issueResetCode } from './credentials';
+import { removeStudent } from './removal';
+import { readSchool, replaceInviteCode } from './schools';
+import { readStudent, selectUsers, toUser } from './users';
+
+interface StudentPath {
+  Params: { id: string };
+}
+
+const byName = new Intl.Collator('it').compare;
+
+export function schoolRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+
+  app.get('/school', allow('teacher'), async (request) => readSchool(db, callerOf(request).schoolId));
+
+  app.post('/school/invite-code', allow('teacher'), async (request) =>
+    replaceInviteCode(db, callerOf(request).schoolId),
+  );
+
+  app.get('/students', allow('teacher'), async (request): Promise<StudentSummary[]> => {
+    const { schoolId } = callerOf(request);
+    const students = await selectUsers(db).where('schoolId', '=', schoolId).where('role', '=', 'student').execute();
+    const simulations = await lastSimulationsByStudent(context, schoolId);
+    return students
+      .sort((a, b) => byName(a.displayName, b.displayName) || byName(a.username, b.username))
+      .map((student) => ({ ...toUser(student), lastSimulations: simulations.get(student.id) ?? [] }));
+  });
+
+  app.post<StudentPath>('/students/:id/reset-code', allow('teacher'), async (request) => {
+    const { id } = await readStudent(db, callerOf(request).schoolId, request.params.id);
+    return issueResetCode(context, id);
+  });
+
+  app.delete<StudentPath>('/students/:id', allow('teacher'), async (request, reply) => {
+    const { id } = await readStudent(db, callerOf(request).schoolId, request.params.id);
+    await removeStudent(context, id);
+    return reply.status(204).send();
+  });
+}

@@ -1,0 +1,68 @@
+import { normalizeCode, type JoinRequest, type PasswordReset, type SignInRequest } from '@quiz/core/accounts/schemas';
+import type { SignedIn, User } from '@quiz/core/accounts/user';
+import type { Context } from '../context';
+import { lockRows } from '../database/lock';
+import type { Database } from '../database/tables';
+import { Failure } from '../http/failure';
+import { holdsResetCode, setPassword } from './credentials';
+import { limitGuesses, rememberAddress } from './guesses';
+import { hashPassword, isPassword } from './passwords';
+import { issueToken } from './tokens';
+import { createUser, findAccount, readUser } from './users';
+
+async function admit(db: Database, user: User, address: string, now: number): Promise<SignedIn> {
+  await rememberAddress(db, user.id, address, now);
+  return { token: await issueToken(db, user.id, now), user };
+}
+
+export async function join(context: Context, request: JoinRequest, address: string): Promise<SignedIn> {
+  const { db, now } = context;
+  const { code, category, displayName, username, password } = request;
+  const school = await limitGuesses(context, { secret: 'inviteCode', username, address }, () =>
+    db.selectFrom('schools').select('id').where('inviteCode', '=', normalizeCode(code)).executeTakeFirst(),
+  );
+  if (!school) throw new Failure(403, 'unknown_code', 'No school has this invite code', 'code');
+  const passwordHash = await hashPassword(password);
+  return db.transaction().execute(async (transaction) => {
+    const details = { schoolId: school.id, username, displayName, category, passwordHash, createdAt: now() };
+    return admit(transaction, await createUser(transaction, { ...details, role: 'student' }), address, now());
+  });
+}
+
+export async function signIn(
+  context: Context,
+  { username, password }: SignInRequest,
+  address: string,
+): Promise<SignedIn> {
+  const { db, now } = context;
+  const refusal = new Failure(401, 'bad_credentials', 'Wrong username or password');
+  const account = await limitGuesses(context, { secret: 'password', username, address }, async () => {
+    const named = await findAccount(db, username);
+    return (await isPassword(password, named?.passwordHash)) ? named : undefined;
+  });
+  if (!account) throw refusal;
+  return db.transaction().execute(async (transaction) => {
+    // A password changed while this one was being checked must end this sign-in too.
+    await lockRows(transaction, 'users', account.id);
+    if ((await findAccount(transaction, username))?.passwordHash !== account.passwordHash) throw refusal;
+    return admit(transaction, await readUser(transaction, account.id), address, now());
+  });
+}
+
+export async function signInWithResetCode(context: Context, reset: PasswordReset, address: string): Promise<SignedIn> {
+  const { db, now } = context;
+  const { username, code, password } = reset;
+  const refusal = new Failure(403, 'unknown_code', 'This code is wrong, used or expired', 'code');
+  const account = await limitGuesses(context, { secret: 'resetCode', username, address }, async () => {
+    const named = await findAccount(db, username);
+    return holdsResetCode(named, code, now()) ? named : undefined;
+  });
+  if (!account) throw refusal;
+  const passwordHash = await hashPassword(password);
+  return db.transaction().execute(async (transaction) => {
+    await lockRows(transaction, 'users', account.id);
+    if (!holdsResetCode(await findAccount(transaction, username), code, now())) throw refusal;
+    await setPassword(transaction, account.id, passwordHash);
+    return admit(transaction, await readUser(transaction, account.id), address, now());
+  });
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import type { Attempt } from '@quiz/core/quiz/attempt';
+import { mergeProgress, progressShownBy, type Progress } from '@quiz/core/quiz/progress';
+import type { Transaction } from 'kysely';
+import { perContext, type Context } from '../context';
+import { batched } from '../database/batch';
+import { lockRows } from '../database/lock';
+import type { Database, Tables } from '../database/tables';
+import { unauthorized } from '../http/failure';
+import { toAttemptRow, toProgressRow } from './rows';
+import { insertAttempts, insertPoints, mergeProgressRows, readHeads } from './statements';
+import type { AttemptRow, ProgressRow, SyncPoint } from './tables';
+
+export interface Upload {
+  userId: string;
+  attempts: Attempt[];
+  progress: Progress[];
+}
+
+export interface Saved {
+  before: SyncPoint;
+  after: SyncPoint;
+  newAttempts: AttemptRow[];
+  changedProgress: ProgressRow[];
+  /** Attempt ids that another user holds. */
+  takenIds: string[];
+}
+
+interface Saving extends Saved {
+  upload: Upload;
+  lastSeq: number;
+}
+
+async function saveAttempts(db: Database, savings: Map<string, Saving>): Promise<void> {
+  const rows = [...savings].flatMap(([userId, saving]) =>
+    saving.upload.attempts.map((attempt) => toAttemptRow(attempt, userId, ++saving.lastSeq)),
+  );
+  const newOwners = new Map((await insertAttempts(db, rows)).map(({ id, userId }) => [id, userId]));
+  const repeated: AttemptRow[] = [];
+  for (const row of rows) {
+    if (newOwners.get(row.id) === row.userId) savings.get(row.userId)?.newAttempts.push(row);
+    else repeated.push(row);
+  }
+  if (repeated.length === 0) return;
+  const repeatedIds = repeated.map(({ id }) => id);
+  const held = await db.selectFrom('attempts').select(['id', 'userId']).where('id', 'in', repeatedIds).execute();
+  const owners = new Map(held.map(({ id, userId }) => [id, userId]));
+  for (const { id, userId } of repeated) if (owners.get(id) !== userId) savings.get(userId)?.takenIds.push(id);
+}
+
+function progressToSave({ upload, newAttempts }: Saving): Progress[] {
+  const newIds = new Set(newAttempts.map(({ id }) => id));
+  const shown = upload.attempts.filter(({ id }) => newIds.has(id)).flatMap(progressShownBy);
+  const merged = new Map<string, Progress>();
+  for (const progress of [...upload.progress, ...shown]) {
+    merged.set(progress[0], mergeProgress(merged.get(progress[0]), progress));
+  }
+  return [...merged.values()];
+}
+
+async function saveProgress(db: Database, savings: Map<string, Saving>): Promise<void> {
+  const rows = [...savings].flatMap(([userId, saving]) =>
+    progressToSave(saving).map((progress) => toProgressRow(progress, userId, ++saving.lastSeq)),
+  );
+  for (const row of await mergeProgressRows(db, rows)) savings.get(row.userId)?.changedProgress.push(row);
+}
+
+/** One upload a user. Numbers are taken under the user's lock, so they commit in order and no cursor passes one. */
+async function saveTogether(transaction: Transaction<Tables>, uploads: Upload[]): Promise<Map<string, Saved>> {
+  const userIds = uploads.map(({ userId }) => userId);
+  await lockRows(transaction, 'users', ...userIds);
+  const heads = await readHeads(transaction, userIds);
+  const savings = new Map<string, Saving>();
+  for (const upload of uploads) {
+    const head = heads.get(upload.userId);
+    if (!head) continue;
+    const saving = {
+      upload,
+      before: head,
+      after: head,
+      lastSeq: head.seq,
+      newAttempts: [],
+      changedProgress: [],
+      takenIds: [],
+    };
+    savings.set(upload.userId, saving);
+  }
+
+  await saveAttempts(transaction, savings);
+  await saveProgress(transaction, savings);
+
+  const changed = [...savings.values()].filter(
+    (saving) => saving.newAttempts.length + saving.changedProgress.length > 0,
+  );
+  for (const saving of changed) {
+    saving.after = { userId: saving.upload.userId, seq: saving.lastSeq, tag: randomUUID().slice(0, 8) };
+  }
+  await insertPoints(
+    transaction,
+    changed.map(({ after }) => after),
+  );
+  return savings;
+}
+
+async function saveBatch(context: Context, uploads: readonly Upload[]): Promise<(Saved | Error)[]> {
+  // A user's second upload builds on the first, so it waits for the next batch.
+  const firsts = uploads.filter((upload) => upload === uploads.find(({ userId }) => userId === upload.userId));
+  const saved = await context.db.transaction().execute((transaction) => saveTogether(transaction, firsts));
+  const later = uploads.filter((upload) => !firsts.includes(upload));
+  const savedLater = later.length > 0 ? await saveBatch(context, later) : [];
+  return uploads.map((upload) => savedLater[later.indexOf(upload)] ?? saved.get(upload.userId) ?? unauthorized());
+}
+
+const saverOf = perContext((context) => batched((uploads: readonly Upload[]) => saveBatch(context, uploads)));
+
+/** Resolves once the upload is durable. Uploads that arrive together share one transaction. */
+export function saveUpload(context: Context, upload: Upload): Promise<Saved> {
+  return saverOf(context)(upload);
+}

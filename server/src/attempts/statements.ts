@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { insertRows, type ColumnTypes } from '../database/jsonRows';
+import { isSqlite } from '../database/open';
+import type { Database } from '../database/tables';
+import type { AttemptRow, ProgressRow, SyncPoint } from './tables';
+
+const SEQUENCED = { userId: 'text', seq: 'bigint' } as const;
+const ATTEMPT_COLUMNS: ColumnTypes<AttemptRow> = {
+  ...SEQUENCED,
+  id: 'text',
+  mode: 'text',
+  cardId: 'text',
+  bankVersion: 'text',
+  sample: 'bigint',
+  questionIds: 'text',
+  given: 'text',
+  answerKey: 'text',
+  errors: 'bigint',
+  startedAt: 'text',
+  finishedAt: 'text',
+  finishedAtMs: 'bigint',
+};
+const PROGRESS_COLUMNS: ColumnTypes<ProgressRow> = {
+  ...SEQUENCED,
+  questionId: 'text',
+  wrongCount: 'bigint',
+  lastWrongAt: 'bigint',
+  lastCorrectAt: 'bigint',
+};
+const GROWING_COLUMNS = ['"wrongCount"', '"lastWrongAt"', '"lastCorrectAt"'];
+
+/** Each user's latest point. A user who is gone is left out. */
+export async function readHeads(db: Database, userIds: string[]): Promise<Map<string, SyncPoint>> {
+  const latest = sql`from "syncPoints" where "userId" = users.id order by seq desc limit 1`;
+  const { rows } = await sql<SyncPoint>`
+    select id as "userId", coalesce((select seq ${latest}), 0) as seq, coalesce((select tag ${latest}), '') as tag
+    from users where id in (${sql.join(userIds)})`.execute(db);
+  return new Map(rows.map((head) => [head.userId, head]));
+}
+
+/** Gives the rows that went in: those whose id was new. */
+export async function insertAttempts(db: Database, rows: AttemptRow[]): Promise<Pick<AttemptRow, 'id' | 'userId'>[]> {
+  if (rows.length === 0) return [];
+  const insert = insertRows(db, 'attempts', ATTEMPT_COLUMNS, rows);
+  return (await sql<AttemptRow>`${insert} on conflict (id) do nothing returning id, "userId"`.execute(db)).rows;
+}
+
+/** Keeps the highest of each field, as `mergeProgress` does, and gives the rows that changed. */
+export async function mergeProgressRows(db: Database, rows: ProgressRow[]): Promise<ProgressRow[]> {
+  if (rows.length === 0) return [];
+  const highest = isSqlite(db) ? 'max' : 'greatest';
+  const merge = GROWING_COLUMNS.map((name) => `${name} = ${highest}(progress.${name}, excluded.${name})`).join();
+  const grows = GROWING_COLUMNS.map((name) => `excluded.${name} > progress.${name}`).join(' or ');
+  const upsert = sql<ProgressRow>`${insertRows(db, 'progress', PROGRESS_COLUMNS, rows)}
+    on conflict ("userId", "questionId") do update set seq = excluded.seq, ${sql.raw(merge)} where ${sql.raw(grows)}
+    returning *`;
+  return (await upsert.execute(db)).rows;
+}
+
+export async function insertPoints(db: Database, points: SyncPoint[]): Promise<void> {
+  if (points.length > 0) await insertRows(db, 'syncPoints', { ...SEQUENCED, tag: 'text' }, points).execute(db);
+}

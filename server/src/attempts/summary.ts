@@ -1,0 +1,36 @@
+import { SIMULATIONS_IN_SUMMARY, type SimulationSummary } from '@quiz/core/accounts/replies';
+import { passesExam } from '@quiz/core/quiz/grading';
+import { sql } from 'kysely';
+import { catalogOf } from '../bank/catalog';
+import { findCurrentVersion } from '../bank/store';
+import type { Context } from '../context';
+import { isSqlite } from '../database/open';
+import type { AttemptRow } from './tables';
+
+async function holdsRealBank(context: Context): Promise<boolean> {
+  const bankVersion = await findCurrentVersion(context.db);
+  return bankVersion !== undefined && (await catalogOf(context).edition(bankVersion))?.manifest.sample === false;
+}
+
+/** Attempts on the sample count only while the sample is the bank. */
+export async function lastSimulationsByStudent(
+  context: Context,
+  schoolId: string,
+): Promise<Map<string, SimulationSummary[]>> {
+  const latestIds = sql`
+    select id from attempts
+    where "userId" = users.id and mode = 'simulation' and sample <= ${(await holdsRealBank(context)) ? 0 : 1}
+    order by "finishedAtMs" desc limit ${SIMULATIONS_IN_SUMMARY}`;
+  // Each database needs its own wording to read five index entries a student, and not every attempt.
+  const isLatest = isSqlite(context.db) ? sql`in (${latestIds})` : sql`= any(array(${latestIds}))`;
+  const { rows } = await sql<Pick<AttemptRow, 'id' | 'userId' | 'finishedAt' | 'errors'>>`
+    select latest.id, "userId", "finishedAt", errors from users cross join attempts as latest
+    where users."schoolId" = ${schoolId} and latest.id ${isLatest}
+    order by "finishedAtMs" desc`.execute(context.db);
+
+  const byStudent = new Map<string, SimulationSummary[]>();
+  for (const { userId, ...simulation } of rows) {
+    byStudent.set(userId, [...(byStudent.get(userId) ?? []), { ...simulation, passed: passesExam(simulation.errors) }]);
+  }
+  return byStudent;
+}

@@ -1,0 +1,79 @@
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import type { Command } from 'commander';
+import type { FastifyInstance } from 'fastify';
+import { describeSchool } from '../accounts/commands';
+import { createFirstSchool } from '../accounts/schools';
+import { buildApp } from '../app';
+import { ensureBank, importBank } from '../bank/importBank';
+import { describeBank } from '../bank/report';
+import type { Context } from '../context';
+import { SECOND_MS } from '../durations';
+import { startJobs } from '../jobs';
+import type { Settings } from '../settings';
+import { withContext } from './withContext';
+
+/** How long requests in progress may take to finish after a stop signal. */
+const GRACE_MS = 5 * SECOND_MS;
+const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
+
+function stopSignal(): Promise<unknown> {
+  // Stays subscribed: Ctrl-C under npm delivers the signal twice, and the second must not cut the stop short.
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+function addressOf(app: FastifyInstance): string {
+  const { address, port } = app.server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : address;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+function warningsAbout({ webDir, host, trustedProxies }: Settings): string[] {
+  const warnings = [];
+  if (!existsSync(path.join(webDir, 'index.html'))) warnings.push(`No web app in ${webDir}: serving only the API.`);
+  if (!LOOPBACK_HOSTS.includes(host) && trustedProxies.length === 0) {
+    warnings.push('Other machines reach this server over plain HTTP. Browsers need HTTPS: see docs/server.md.');
+  }
+  return warnings;
+}
+
+async function closeGently(app: FastifyInstance): Promise<void> {
+  // A connection that goes idle after the close began would otherwise be kept alive.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+async function serve(context: Context, bankDir: string | undefined): Promise<void> {
+  if (bankDir) console.error(`Reading the bank in ${bankDir}...`);
+  const report = bankDir ? await importBank(context, bankDir) : await ensureBank(context);
+  if (report) console.log(describeBank(report));
+
+  const app = buildApp(context);
+  const { host, port } = context.settings;
+  const stopped = stopSignal();
+  try {
+    await app.listen({ host, port });
+    // After listening, so that a taken port cannot cost the password that is printed only once.
+    const firstSchool = await createFirstSchool(context);
+    for (const warning of warningsAbout(context.settings)) console.error(warning);
+    console.log([`Address:     ${addressOf(app)}`, ...(firstSchool ? [describeSchool(firstSchool)] : [])].join('\n'));
+
+    const stopJobs = startJobs(context, (error) => app.log.error({ err: error }, 'job failed'));
+    await stopped;
+    await stopJobs();
+  } finally {
+    await closeGently(app);
+  }
+}
+
+export function serveCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the API and the web app; on empty data, create a first school and teacher')
+    .option('--bank <dir>', 'import this bank folder first')
+    .action((options: { bank?: string }) => withContext((context) => serve(context, options.bank)));
+}
