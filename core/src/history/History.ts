@@ -21,6 +21,8 @@ export interface SyncMark {
   cursor: string;
   /** Counts the replies applied, so the later mark wins without reading the server's cursor. */
   turn: number;
+  /** The server went back to a backup, and has not been sent this device's attempts again yet. */
+  mustResend?: boolean;
 }
 
 /** A piece of a student's history. Entries add up to the same history in any order and any number of times. */

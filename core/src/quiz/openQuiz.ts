@@ -1,6 +1,6 @@
 import type { Question } from '../bank/question';
 import type { Answers, Attempt, AttemptMode } from './attempt';
-import { gradeCard, toAnswerKey } from './grading';
+import { gradeCard, markAnswers, toAnswerKey } from './grading';
 import type { Timer } from './timer';
 
 /** A card ready to start. */
@@ -60,6 +60,12 @@ export function answerCurrent(quiz: OpenQuiz, given: boolean, checkAtOnce: boole
     answers: { ...quiz.answers, [questionId]: given },
     checkedIds: checked ? [...quiz.checkedIds, questionId] : quiz.checkedIds,
   };
+}
+
+/** The current question's correct answer, once it has been checked. */
+export function revealedAnswer(quiz: OpenQuiz): boolean | null {
+  if (!quiz.checkedIds.includes(currentQuestionId(quiz))) return null;
+  return markAnswers(quiz)[quiz.position]?.correct ?? null;
 }
 
 export function moveTo(quiz: OpenQuiz, position: number): OpenQuiz {

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, sizes, space } from '../constants/theme';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** A white card on a scrim. Render it only while it is open. */
+export function Dialog({ label, onClose, wide, children }: Props): ReactNode {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <View style={styles.scrim}>
+        <View style={[styles.card, wide && styles.wide]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg, backgroundColor: colors.scrim },
+  card: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    maxHeight: '92%',
+    borderRadius: radii.large,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  wide: { maxWidth: sizes.column },
+  content: { padding: space.gutter, gap: space.md },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, space, tones, type Tone } from '../constants/theme';
+import { fills } from '../constants/tokenStyles';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void; busy?: boolean };
+  children?: ReactNode;
+}
+
+export function Notice({ title, detail, tone = 'primary', icon, action, children }: Props): ReactNode {
+  const { wash, ink } = tones[tone];
+  const urgent = tone === 'danger';
+  return (
+    <View role={urgent ? 'alert' : 'status'} style={[styles.notice, fills[wash]]}>
+      <Icon name={icon ?? (urgent ? 'alert-circle-outline' : 'information-circle-outline')} color={ink} />
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <AppText kind="strong" color={ink}>
+            {title}
+          </AppText>
+          {detail ? <AppText color={ink}>{detail}</AppText> : null}
+          {children}
+        </View>
+        {action ? <Button look="quiet" small {...action} /> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, borderRadius: radii.row },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

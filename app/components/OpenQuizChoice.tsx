@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { CardStarter } from '../hooks/useCardStarter';
+import { useTranslation } from '../hooks/useTranslation';
+import { Confirmation } from './Confirmation';
+
+/** Goes on every screen that starts cards. */
+export function OpenQuizChoice({ starter: { conflict } }: { starter: CardStarter }): ReactNode {
+  const t = useTranslation();
+  if (!conflict) return null;
+  return (
+    <Confirmation
+      icon="pause-outline"
+      title={t('open.title')}
+      message={t('open.conflict')}
+      other={{ label: t('open.discard'), onPress: conflict.discard }}
+      confirm={{ label: t('open.resume'), onPress: conflict.resume }}
+      onClose={conflict.cancel}
+    />
+  );
+}

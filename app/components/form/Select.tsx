@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { OptionPicker } from './OptionPicker';
+import { SelectFace, type SelectProps } from './SelectFace';
+
+/** On Android and the web, the platform's own list opens from an unseen picker that covers the box. */
+export function Select<Value extends string | number>(props: SelectProps<Value>): ReactNode {
+  const [focused, setFocused] = useState(false);
+  return (
+    <SelectFace {...props} focused={focused}>
+      <OptionPicker
+        select={props}
+        style={styles.cover}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+      />
+    </SelectFace>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', opacity: 0 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../../constants/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+
+export interface SelectProps<Value extends string | number> extends FieldFrameProps {
+  value: Value;
+  options: readonly { value: Value; label: string }[];
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** What a select looks like. Each platform lays its own control over it, as `children`. */
+export function SelectFace<Value extends string | number>(
+  props: SelectProps<Value> & { focused?: boolean; children: ReactNode },
+): ReactNode {
+  const { value, options, children, ...frame } = props;
+  return (
+    <FieldFrame {...frame}>
+      <View aria-hidden style={styles.face}>
+        <AppText kind="input" color={frame.disabled ? 'supporting' : 'text'} numberOfLines={1} style={styles.value}>
+          {options.find((option) => option.value === value)?.label}
+        </AppText>
+        <Icon name="chevron-down" color="supporting" size={sizes.smallIcon} />
+      </View>
+      {children}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  value: { flex: 1, textAlign: 'left' },
+});

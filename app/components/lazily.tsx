@@ -1,0 +1,31 @@
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { FailureNotice } from './FailureNotice';
+import { Spinner } from './Spinner';
+
+export type Lazy<Props = object> = ComponentType<Props> & { preload(): Promise<unknown> };
+
+/**
+ * Loads a component's code when it is first shown. `React.lazy` would hold it back for 300 ms behind its fallback,
+ * and never tries a failed load again. With `quiet`, nothing shows until it is there.
+ */
+export function lazily<Props extends object>(load: () => Promise<ComponentType<Props>>, quiet = false): Lazy<Props> {
+  let Loaded: ComponentType<Props> | undefined;
+  const preload = async (): Promise<unknown> => (Loaded ??= await load());
+
+  function Loader(props: Props): ReactNode {
+    const [state, setState] = useState<'loading' | 'loaded' | 'failed'>(Loaded ? 'loaded' : 'loading');
+    useEffect(() => {
+      if (state !== 'loading') return;
+      preload().then(
+        () => setState('loaded'),
+        () => setState('failed'),
+      );
+    }, [state]);
+    if (Loaded) return <Loaded {...props} />;
+    if (quiet) return null;
+    if (state === 'loading') return <Spinner />;
+    return <FailureNotice failure={{ kind: 'unreachable' }} onRetry={() => setState('loading')} />;
+  }
+
+  return Object.assign(Loader, { preload });
+}

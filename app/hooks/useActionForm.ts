@@ -1,0 +1,28 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, type Control, type DefaultValues, type FieldValues, type Path, type Resolver } from 'react-hook-form';
+import type { AnyObjectSchema } from 'yup';
+import type { Action } from './useAction';
+
+export interface ActionForm<Values extends FieldValues> {
+  control: Control<Values>;
+  submit(): void;
+  /** Props for a field whose return key moves on to another. */
+  leadsTo(name: Path<Values>): { returnKeyType: 'next'; submitBehavior: 'submit'; onSubmitEditing(): void };
+}
+
+/** A form that checks its values by the server's own schema, and then runs an action with them. */
+export function useActionForm<Values extends FieldValues>(
+  schema: AnyObjectSchema,
+  defaultValues: DefaultValues<Values>,
+  action: Action<Values>,
+): ActionForm<Values> {
+  const { control, handleSubmit, setFocus } = useForm<Values>({
+    resolver: yupResolver(schema) as Resolver<Values>,
+    defaultValues,
+  });
+  return {
+    control,
+    submit: () => void handleSubmit((values) => action.run(values))(),
+    leadsTo: (name) => ({ returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(name) }),
+  };
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { CardPlan } from '@quiz/core/quiz/openQuiz';
+import { useDesk } from '../context/DeskContext';
+
+export interface CardStarter {
+  /** Opens the runner on this card, unless a quiz is open already. */
+  start(plan: CardPlan): void;
+  /** Set while the student must choose between the open quiz and the new card; `OpenQuizChoice` asks. */
+  conflict: { resume(): void; discard(): void; cancel(): void } | null;
+}
+
+export function useCardStarter(): CardStarter {
+  const desk = useDesk();
+  const navigation = useNavigation();
+  const [waiting, setWaiting] = useState<CardPlan | null>(null);
+
+  function run(plan: CardPlan | null): void {
+    if (waiting) setWaiting(null);
+    // Leaving first keeps this screen from redrawing for the new quiz.
+    navigation.navigate('Runner');
+    if (plan) desk.startCard(plan);
+  }
+
+  return {
+    start(plan) {
+      if (plan.questions.length === 0) return;
+      if (desk.study.store.getState().open) setWaiting(plan);
+      else run(plan);
+    },
+    conflict: waiting && { resume: () => run(null), discard: () => run(waiting), cancel: () => setWaiting(null) },
+  };
+}

@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { colors } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
+import type { RouteEntry, RouteParams } from './types';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+const THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.sheet } };
+
+interface Props {
+  /** The first is where the stack starts, and lies under any page opened by its address. */
+  routes: readonly RouteEntry[];
+  tabNames?: readonly string[];
+}
+
+/** Pages get addresses on the web, so that the browser's Back and Reload work. */
+export function RouteStack({ routes, tabNames = [] }: Props): ReactNode {
+  const t = useTranslation();
+  const linking = useMemo((): LinkingOptions<RouteParams> => {
+    const tabs = { screens: Object.fromEntries(tabNames.map((name) => [name, `app/${name.toLowerCase()}`])) };
+    const screens = Object.fromEntries(routes.map(({ name, path }) => [name, name === 'Home' ? tabs : `app/${path}`]));
+    return { enabled: Platform.OS === 'web', prefixes: [], config: { initialRouteName: routes[0]?.name, screens } };
+  }, [routes, tabNames]);
+  return (
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={{ formatter: () => t('app.name') }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, screen }) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

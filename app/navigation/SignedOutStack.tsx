@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from 'react';
+import { useShell } from '../context/ShellContext';
+import { JoinScreen } from '../screens/account/JoinScreen';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { RouteStack } from './RouteStack';
+import type { RouteEntry } from './types';
+
+const ROUTES: RouteEntry[] = [
+  { name: 'SignIn', path: 'sign-in', screen: SignInScreen },
+  { name: 'Join', path: 'join', screen: JoinScreen },
+  { name: 'ResetPassword', path: 'new-password', screen: ResetPasswordScreen },
+];
+const SERVER_ROUTE: RouteEntry = { name: 'ServerAddress', path: 'server', screen: ServerAddressScreen };
+
+export function SignedOutStack(): ReactNode {
+  const shell = useShell();
+  const [routes] = useState(() => {
+    if (shell.builtInServer) return ROUTES;
+    return shell.server ? [...ROUTES, SERVER_ROUTE] : [SERVER_ROUTE, ...ROUTES];
+  });
+  return <RouteStack routes={routes} />;
+}

@@ -1,0 +1,5 @@
+import type { RouteEntry } from './types';
+
+export type BookingParams = { TheorySessions: undefined; DrivingLessons: undefined };
+
+export const BOOKING_ROUTES: RouteEntry[] = [];

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { PASSWORD_LENGTH, passwordChangeSchema, type PasswordChange } from '@quiz/core/accounts/schemas';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
+import { FormField } from '../../components/form/FormField';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/page/Page';
+import { useDesk } from '../../context/DeskContext';
+import { useAction } from '../../hooks/useAction';
+import { useActionForm } from '../../hooks/useActionForm';
+import { useTranslation } from '../../hooks/useTranslation';
+import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from './accountFields';
+
+export function ChangePasswordScreen(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { api } = useDesk();
+  const [changed, setChanged] = useState(false);
+  const change = useAction(async (request: PasswordChange) => {
+    await api.call('POST', '/me/password', request);
+    setChanged(true);
+  });
+  const { control, submit, leadsTo } = useActionForm(
+    passwordChangeSchema,
+    { currentPassword: '', password: '' },
+    change,
+  );
+  if (changed) {
+    return (
+      <Page title={t('password.title')}>
+        <Notice tone="success" icon="checkmark-circle" title={t('password.changed')} />
+        <Button label={t('common.done')} onPress={navigation.goBack} />
+      </Page>
+    );
+  }
+  return (
+    <Page title={t('password.title')}>
+      <AppText>{t('password.lead')}</AppText>
+      <FormField
+        control={control}
+        name="currentPassword"
+        label={t('field.currentPassword')}
+        rule={t('rule.required')}
+        {...PASSWORD_FIELD}
+        {...leadsTo('password')}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label={t('field.newPassword')}
+        rule={t('rule.password', PASSWORD_LENGTH)}
+        {...NEW_PASSWORD_FIELD}
+        onSubmitEditing={submit}
+      />
+      <FailureNotice failure={change.failure} />
+      <Button label={t('password.title')} busy={change.busy} onPress={submit} />
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { BankNotice } from '../../components/BankNotice';
+import { Page } from '../../components/page/Page';
+import { Row } from '../../components/Row';
+import { SampleTag } from '../../components/SampleTag';
+import { Section } from '../../components/Section';
+import { useDesk, useEdition, useUser } from '../../context/DeskContext';
+import { useTranslation } from '../../hooks/useTranslation';
+import { SignOutButton } from './SignOutButton';
+import { StudyChoices } from './StudyChoices';
+
+export function ProfileScreen(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { bank } = useDesk();
+  const user = useUser();
+  const { title, edition, sample } = useEdition().manifest;
+  const downloading = useStore(bank.store, ({ progress }) => progress !== null);
+  return (
+    <Page title={t('tab.Profile')}>
+      <Row icon="person-outline" title={user.displayName} note={`${user.username} · ${user.schoolName}`} />
+      <StudyChoices />
+      <Section title={t('profile.bank')}>
+        <Row icon="library-outline" title={title} note={sample ? t('bank.sampleNote') : t('bank.edition', { edition })}>
+          <SampleTag />
+        </Row>
+        <BankNotice />
+        <Row
+          icon="cloud-download-outline"
+          title={t('profile.redownload')}
+          note={t('profile.redownloadNote')}
+          disabled={downloading}
+          onPress={() => void bank.download({ afresh: true })}
+        />
+      </Section>
+      <Section title={t('profile.account')}>
+        <Row
+          icon="lock-closed-outline"
+          title={t('password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        {user.role === 'student' ? (
+          <Row
+            icon="trash-outline"
+            tone="danger"
+            title={t('delete.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        ) : null}
+        <SignOutButton />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/form/Field';
+import { EntryPage } from '../../components/page/EntryPage';
+import { useShell } from '../../context/ShellContext';
+import { useAction } from '../../hooks/useAction';
+import { useTranslation } from '../../hooks/useTranslation';
+
+export function ServerAddressScreen(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const shell = useShell();
+  const [address, setAddress] = useState(shell.server ?? '');
+  const connect = useAction(async () => {
+    await shell.chooseServer(address);
+    navigation.reset({ routes: [{ name: 'SignIn' }] });
+  });
+  const submit = (): void => void connect.run();
+  return (
+    <EntryPage title={t('server.title')} lead={t('server.lead')}>
+      <Field
+        label={t('server.address')}
+        icon="globe-outline"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={address}
+        onChangeText={setAddress}
+        onSubmitEditing={submit}
+        error={connect.failure ? t('server.unreachable') : undefined}
+      />
+      <Button label={t('server.submit')} busy={connect.busy} disabled={address.trim() === ''} onPress={submit} />
+      {navigation.canGoBack() ? <Button look="link" label={t('signIn.back')} onPress={navigation.goBack} /> : null}
+    </EntryPage>
+  );
+}

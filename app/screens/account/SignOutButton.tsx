@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Confirmation } from '../../components/Confirmation';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useDesk } from '../../context/DeskContext';
+import { useAction } from '../../hooks/useAction';
+import { useTranslation } from '../../hooks/useTranslation';
+
+/** Tries to sync first, and says so if attempts are still unsent. */
+export function SignOutButton(): ReactNode {
+  const t = useTranslation();
+  const desk = useDesk();
+  const [unsent, setUnsent] = useState<number | null>(null);
+  const ask = useAction(async () => setUnsent(await desk.syncBeforeLeaving()));
+  const signOut = useAction(() => desk.signOut());
+  return (
+    <>
+      <Button
+        look="quiet"
+        icon="log-out-outline"
+        label={t('signOut.submit')}
+        busy={ask.busy}
+        onPress={() => void ask.run()}
+      />
+      {unsent === null ? null : (
+        <Confirmation
+          tone="danger"
+          icon="log-out-outline"
+          title={t('signOut.title')}
+          message={unsent > 0 ? t('signOut.unsent', { count: unsent }) : t('signOut.message')}
+          confirm={{ label: t('signOut.submit'), busy: signOut.busy, onPress: () => void signOut.run() }}
+          onClose={() => setUnsent(null)}
+        >
+          <FailureNotice failure={signOut.failure} />
+        </Confirmation>
+      )}
+    </>
+  );
+}

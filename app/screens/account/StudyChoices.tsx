@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { ProfileChange } from '@quiz/core/accounts/schemas';
+import { OFFICIAL_LANGUAGES } from '@quiz/core/languages';
+import { SIMULATION_MINUTES } from '@quiz/core/quiz/timer';
+import { Card } from '../../components/Card';
+import { FailureNotice } from '../../components/FailureNotice';
+import { CategorySelect } from '../../components/form/CategorySelect';
+import { Select } from '../../components/form/Select';
+import { LANGUAGE_NAMES } from '../../constants/languageNames';
+import { useDesk, useUser } from '../../context/DeskContext';
+import { useAction } from '../../hooks/useAction';
+import { useTranslation } from '../../hooks/useTranslation';
+import { InterfaceLanguageSelect } from './InterfaceLanguageSelect';
+
+export function StudyChoices(): ReactNode {
+  const t = useTranslation();
+  const desk = useDesk();
+  const user = useUser();
+  const simulationMinutes = useStore(desk.choices.store, (state) => state.simulationMinutes);
+  const change = useAction((changes: ProfileChange) => desk.changeProfile(changes));
+  const isStudent = user.role === 'student';
+  return (
+    <Card>
+      {isStudent ? (
+        <CategorySelect value={user.category} onChange={(category) => void change.run({ category })} />
+      ) : null}
+      <Select
+        icon="language-outline"
+        label={t('language.default')}
+        value={user.language}
+        options={OFFICIAL_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        onChange={(language) => void change.run({ language })}
+      />
+      <FailureNotice failure={change.failure} />
+      {isStudent ? (
+        <Select
+          icon="timer-outline"
+          label={t('profile.simulationTime')}
+          value={simulationMinutes}
+          options={SIMULATION_MINUTES.map((value) => ({ value, label: t(`profile.minutes${value}`) }))}
+          onChange={(minutes) => desk.choices.change({ simulationMinutes: minutes })}
+        />
+      ) : null}
+      <InterfaceLanguageSelect />
+    </Card>
+  );
+}

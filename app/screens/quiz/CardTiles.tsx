@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { drawErrors, pendingErrors } from '@quiz/core/quiz/draw';
+import { OpenQuizChoice } from '../../components/OpenQuizChoice';
+import { Tile, TileGrid } from '../../components/Tile';
+import { useDesk, useEdition, useUser } from '../../context/DeskContext';
+import { useCardStarter } from '../../hooks/useCardStarter';
+import { useHistory } from '../../hooks/useHistory';
+import { useNextSimulation } from '../../hooks/useNextSimulation';
+import { useTranslation } from '../../hooks/useTranslation';
+import { TeacherCardsTile } from './TeacherCardsTile';
+
+export function CardTiles(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { questions } = useEdition();
+  const { category } = useUser();
+  const minutes = useStore(useDesk().choices.store, (choices) => choices.simulationMinutes);
+  const starter = useCardStarter();
+  const simulation = useNextSimulation();
+  const current = useHistory();
+  const pending = useMemo(
+    () => pendingErrors(current.history.progress.values(), questions, category),
+    [current, questions, category],
+  );
+  const topics = questions.topicsOf(category).size;
+  return (
+    <TileGrid>
+      <Tile
+        icon="timer-outline"
+        title={t('mode.simulation')}
+        note={topics > 0 ? t('tile.simulation', { count: simulation.size, minutes }) : t('tile.noQuestions')}
+        disabled={topics === 0}
+        onPress={() => starter.start({ mode: 'simulation', questions: simulation.take() })}
+      />
+      <Tile
+        icon="albums-outline"
+        title={t('mode.subject')}
+        note={t('tile.topics', { count: topics })}
+        disabled={topics === 0}
+        onPress={() => navigation.navigate('Subjects')}
+      />
+      <Tile
+        icon="refresh-outline"
+        title={t('mode.errors')}
+        count={pending.length}
+        note={t(pending.length > 0 ? 'tile.errors' : 'tile.noErrors')}
+        disabled={pending.length === 0}
+        onPress={() => starter.start({ mode: 'errors', questions: drawErrors(pending, questions) })}
+      />
+      <TeacherCardsTile />
+      <OpenQuizChoice starter={starter} />
+    </TileGrid>
+  );
+}

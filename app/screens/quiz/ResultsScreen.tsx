@@ -1,0 +1,52 @@
+import { useMemo, type ReactNode } from 'react';
+import type { Question } from '@quiz/core/bank/question';
+import type { Attempt } from '@quiz/core/quiz/attempt';
+import { wrongAnswers, type MarkedAnswer } from '@quiz/core/quiz/grading';
+import { EmptyState } from '../../components/EmptyState';
+import { Page } from '../../components/page/Page';
+import { WrongQuestionCard } from '../../components/question/WrongQuestionCard';
+import { Section } from '../../components/Section';
+import { tones } from '../../constants/theme';
+import { useEdition } from '../../context/DeskContext';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useWording } from '../../hooks/useWording';
+import { describeOutcome } from '../../i18n/describeOutcome';
+import { useRouteParams } from '../../navigation/useRouteParams';
+import { ResultSummary } from './ResultSummary';
+
+export function ResultsScreen(): ReactNode {
+  const t = useTranslation();
+  const attempt = useAttempt(useRouteParams<'Results'>().attemptId);
+  const solid = attempt && tones[describeOutcome(attempt.passed, attempt.errors, t).tone].solid;
+  return (
+    <Page title={t('results.title')} bandColor={!solid || solid === 'primary' ? 'band' : solid}>
+      {attempt === null ? <EmptyState icon="clipboard-outline" message={t('results.missing')} /> : null}
+      {attempt ? <ResultSummary attempt={attempt} /> : null}
+      {attempt?.errors ? <WrongQuestions attempt={attempt} /> : null}
+    </Page>
+  );
+}
+
+/** These lie below the verdict, so they are drawn after it. */
+function WrongQuestions({ attempt }: { attempt: Attempt }): ReactNode {
+  const t = useTranslation();
+  const { questions } = useEdition();
+  const wrong = useMemo(() => wrongAnswers(attempt), [attempt]);
+  if (!useAfterPaint()) return null;
+  return (
+    <Section title={t('results.wrong')}>
+      {wrong.map((answer) => {
+        const question = questions.get(answer.questionId);
+        if (question) return <BankQuestionCard key={question.id} question={question} answer={answer} />;
+        const unknown = { id: answer.questionId, group: '', imageKey: null };
+        return <WrongQuestionCard key={unknown.id} question={unknown} wording={null} {...answer} />;
+      })}
+    </Section>
+  );
+}
+
+function BankQuestionCard({ question, answer }: { question: Question; answer: MarkedAnswer }): ReactNode {
+  return <WrongQuestionCard question={question} wording={useWording(question)} {...answer} />;
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countBlanks } from '@quiz/core/quiz/openQuiz';
+import { formatDuration, timeLeft } from '@quiz/core/quiz/timer';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonPair } from '../../components/ButtonPair';
+import { Card } from '../../components/Card';
+import { Confirmation } from '../../components/Confirmation';
+import { colors, sizes } from '../../constants/theme';
+import { useDesk } from '../../context/DeskContext';
+import { useStoreInView } from '../../hooks/useStoreInView';
+import { useTranslation } from '../../hooks/useTranslation';
+
+export function ResumeCard(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const { study } = useDesk();
+  const open = useStoreInView(study.store, (state) => state.open);
+  const timer = useStoreInView(study.store, (state) => state.timer);
+  const [discarding, setDiscarding] = useState(false);
+  if (!open) return null;
+  const size = open.questionIds.length;
+  const answered = t('open.answered', { answered: size - countBlanks(open), size });
+  const discard = (): void => {
+    setDiscarding(false);
+    study.discard();
+  };
+  return (
+    <Card style={styles.card}>
+      <View>
+        <AppText kind="strong">{t('open.card', { mode: t(`mode.${open.mode}`) })}</AppText>
+        <AppText kind="note">
+          {timer ? `${answered} · ${t('open.left', { time: formatDuration(timeLeft(timer)) })}` : answered}
+        </AppText>
+      </View>
+      <ButtonPair>
+        <Button small look="quiet" label={t('open.discard')} onPress={() => setDiscarding(true)} />
+        <Button small label={t('open.resume')} onPress={() => navigation.navigate('Runner')} />
+      </ButtonPair>
+      {discarding ? (
+        <Confirmation
+          tone="danger"
+          icon="trash-outline"
+          title={t('open.discardTitle')}
+          message={t('open.discardMessage')}
+          confirm={{ label: t('open.discard'), onPress: discard }}
+          onClose={() => setDiscarding(false)}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { borderLeftWidth: sizes.edge, borderLeftColor: colors.primary } });

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { OpenQuizChoice } from '../../components/OpenQuizChoice';
+import { ListPage } from '../../components/page/ListPage';
+import { Row } from '../../components/Row';
+import { SampleTag } from '../../components/SampleTag';
+import { useEdition, useUser } from '../../context/DeskContext';
+import { useCardStarter } from '../../hooks/useCardStarter';
+import { useHistory } from '../../hooks/useHistory';
+import { useSubjectCard } from '../../hooks/useSubjectCard';
+import { useTranslation } from '../../hooks/useTranslation';
+
+export function SubjectsScreen(): ReactNode {
+  const t = useTranslation();
+  const edition = useEdition();
+  const pools = edition.questions.topicsOf(useUser().category);
+  const { progress } = useHistory().history;
+  const starter = useCardStarter();
+  const cardFor = useSubjectCard();
+  return (
+    <>
+      <ListPage
+        title={t('mode.subject')}
+        header={edition.manifest.sample ? <SampleTag /> : null}
+        items={edition.manifest.topics.filter(({ id }) => pools.has(id))}
+        keyOf={({ id }) => id}
+        renderItem={({ id }) => {
+          const pool = pools.get(id) ?? [];
+          const seen = pool.filter((question) => progress.has(question.id)).length;
+          return (
+            <Row
+              icon={seen === pool.length ? 'checkmark-done-outline' : 'albums-outline'}
+              tone={seen === pool.length ? 'success' : 'primary'}
+              title={edition.topicName(id, t.language)}
+              note={`${t('common.questions', { count: pool.length })} · ${t('subjects.seen', { seen })}`}
+              onPress={() => starter.start(cardFor(id))}
+            />
+          );
+        }}
+      />
+      <OpenQuizChoice starter={starter} />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Notice } from '../../components/Notice';
+import { useDesk } from '../../context/DeskContext';
+import { useStoreInView } from '../../hooks/useStoreInView';
+import { useTranslation } from '../../hooks/useTranslation';
+
+/** For a simulation whose time ran out while the student was elsewhere. */
+export function TimedOutNotice(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const attemptId = useStoreInView(useDesk().study.store, ({ open, finished }) =>
+    !open && finished?.timedOut ? finished.attempt.id : null,
+  );
+  if (!attemptId) return null;
+  const action = { label: t('results.title'), onPress: () => navigation.navigate('Results', { attemptId }) };
+  return <Notice tone="warning" icon="timer-outline" title={t('home.timedOut')} action={action} />;
+}

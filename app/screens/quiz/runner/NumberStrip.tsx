@@ -1,0 +1,48 @@
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { sizes, space } from '../../../constants/theme';
+import { useAfterPaint } from '../../../hooks/useAfterPaint';
+import { NumberSquare } from './NumberSquare';
+import { useQuizView } from './quizView';
+
+const STEP = sizes.numberSquare + space.sm;
+const SQUARES_BEFORE_CURRENT = 2;
+
+/** Drawn just after the question, which is what the student is waiting for. */
+export const NumberStrip = memo(function NumberStrip(): ReactNode {
+  return <View style={styles.strip}>{useAfterPaint() ? <Squares /> : null}</View>;
+});
+
+function Squares(): ReactNode {
+  const view = useQuizView();
+  const { study } = view.desk;
+  const scroller = useRef<ScrollView>(null);
+  const pick = useCallback((position: number) => study.goTo(position), [study]);
+  useEffect(() => {
+    let following: ReturnType<typeof setTimeout>;
+    const follow = (animated: boolean): void => {
+      const x = Math.max(0, view.quiz().position - SQUARES_BEFORE_CURRENT) * STEP;
+      clearTimeout(following);
+      // Scrolling measures the page, so it waits until the new question is drawn.
+      following = setTimeout(() => scroller.current?.scrollTo({ x, animated }), 50);
+    };
+    follow(false);
+    const stop = study.store.subscribe((now, before) => now.open?.position !== before.open?.position && follow(true));
+    return () => {
+      clearTimeout(following);
+      stop();
+    };
+  }, [study, view]);
+  return (
+    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.squares}>
+      {view.quiz().questionIds.map((id, position) => (
+        <NumberSquare key={id} position={position} onPick={pick} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { height: sizes.numberSquare, marginHorizontal: -space.gutter },
+  squares: { gap: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { columnStyles } from '../../../components/page/PageFrame';
+import { Tappable } from '../../../components/Tappable';
+import { sizes, space } from '../../../constants/theme';
+import { useScreenSize } from '../../../hooks/useScreenSize';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { NumberGrid } from './NumberGrid';
+import { NumberStrip } from './NumberStrip';
+import { useQuiz, useQuizView } from './quizView';
+
+export function PositionBar(): ReactNode {
+  const t = useTranslation();
+  const { askToFinish } = useQuizView();
+  const { short } = useScreenSize();
+  const [gridOpen, setGridOpen] = useState(false);
+  return (
+    <View style={[columnStyles.column, styles.bar]}>
+      <View style={styles.row}>
+        <Tappable aria-label={t('runner.grid')} onPress={() => setGridOpen(true)} style={styles.position}>
+          <Icon name="grid-outline" size={sizes.smallIcon} />
+          <Position />
+        </Tappable>
+        <Button
+          look="link"
+          icon="flag-outline"
+          label={t('runner.finish')}
+          onPress={askToFinish}
+          style={styles.finish}
+        />
+      </View>
+      {short ? null : <NumberStrip />}
+      {gridOpen ? <NumberGrid onClose={() => setGridOpen(false)} /> : null}
+    </View>
+  );
+}
+
+function Position(): ReactNode {
+  return (
+    <AppText kind="section">
+      {useQuiz(({ position, questionIds }) => `${position + 1} / ${questionIds.length}`)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  position: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  finish: { flexShrink: 1 },
+});

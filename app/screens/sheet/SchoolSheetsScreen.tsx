@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { Page } from '../../components/page/Page';
+import { useTranslation } from '../../hooks/useTranslation';
+
+export function SchoolSheetsScreen(): ReactNode {
+  const t = useTranslation();
+  return <Page title={t('tab.Sheets')} />;
+}

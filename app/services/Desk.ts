@@ -1,0 +1,139 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SignedIn, User } from '@quiz/core/accounts/user';
+import type { ProfileChange } from '@quiz/core/accounts/schemas';
+import type { Question } from '@quiz/core/bank/question';
+import type { Language } from '@quiz/core/languages';
+import { openCard, type CardPlan } from '@quiz/core/quiz/openQuiz';
+import { DEFAULT_SIMULATION_MINUTES, type SimulationMinutes } from '@quiz/core/quiz/timer';
+import type { Account } from './account/Account';
+import type { Api } from './api/client';
+import { ServerCopies } from './api/ServerCopies';
+import { Bank } from './bank/Bank';
+import { Figures } from './bank/Figures';
+import { LIVE_KEY } from './bank/storedBank';
+import { userPrefix } from './device/json';
+import type { Device } from './device/types';
+import { Settings } from './Settings';
+import { Study } from './study/Study';
+import { Sync } from './study/Sync';
+
+/** Long enough for Results to be drawn before any sending starts. */
+const SYNC_AFTER_FINISH_MS = 400;
+const LAST_SYNC_PATIENCE_MS = 4000;
+
+export interface QuizChoices {
+  /** The runner's last language; null follows the user's default. */
+  language: Language | null;
+  simulationMinutes: SimulationMinutes;
+  checkAtOnce: boolean;
+}
+
+/** Everything that one sign-in works with. The next sign-in gets a new desk, so nothing carries over. */
+export class Desk {
+  readonly user: StoreApi<User>;
+  readonly api: Api;
+  /** Where this user's rows lie on the device. */
+  readonly prefix: string;
+  readonly choices: Settings<QuizChoices>;
+  readonly study: Study;
+  readonly sync: Sync;
+  readonly bank: Bank;
+  readonly figures: Figures;
+  readonly copies: ServerCopies;
+  private stops: (() => void)[] = [];
+
+  constructor(
+    readonly device: Device,
+    private readonly account: Account,
+    { token, user }: SignedIn,
+  ) {
+    this.user = createStore(() => user);
+    this.api = account.apiFor(token);
+    this.prefix = userPrefix(user.id);
+    this.choices = new Settings<QuizChoices>(device.rows, `${this.prefix}choices`, {
+      language: null,
+      simulationMinutes: DEFAULT_SIMULATION_MINUTES,
+      checkAtOnce: false,
+    });
+    this.study = new Study(device, user.id);
+    this.sync = new Sync(this.api, this.study);
+    this.bank = new Bank(device, this.api, () => this.study.store.getState().open !== null);
+    this.figures = new Figures(device, this.api);
+    this.copies = new ServerCopies(device, this.api, `${this.prefix}copy`);
+  }
+
+  /** Reads the device only. */
+  async open(): Promise<void> {
+    await Promise.all([this.bank.load(), this.study.load(), this.choices.load()]);
+    this.stops = [
+      this.account.store.subscribe((state) => {
+        if (state.status === 'signedIn' && state.user.id === this.user.getState().id) this.user.setState(state.user);
+      }),
+      this.study.watch(),
+      this.device.rows.watch(LIVE_KEY, () => void this.bank.load().catch(() => undefined)),
+      this.study.store.subscribe((now, before) => {
+        if (before.open && !now.open) void this.bank.quizEnded();
+        if (now.finished !== before.finished) setTimeout(() => void this.sync.run(), SYNC_AFTER_FINISH_MS);
+      }),
+    ];
+  }
+
+  close(): void {
+    this.sync.stop();
+    for (const stop of this.stops) stop();
+  }
+
+  /** For sign-in, reconnection and the return to the foreground. Whatever fails is tried at the next of them. */
+  async catchUp(): Promise<void> {
+    this.study.tick();
+    const isStudent = this.user.getState().role === 'student';
+    await Promise.allSettled([isStudent && this.sync.run(), this.bank.check(), this.account.refreshUser(this.api)]);
+    await this.study.tidy().catch(() => undefined);
+  }
+
+  async changeProfile(change: ProfileChange): Promise<void> {
+    await this.account.changeProfile(this.api, change);
+    if (change.language) this.choices.change({ language: null });
+  }
+
+  /** Reads words and figures from the device before they are shown. A failure is met again by whoever needs them. */
+  readAhead(questions: readonly Question[], languages: readonly Language[]): void {
+    const { edition } = this.bank.store.getState();
+    edition?.loadTexts(questions, languages).catch(() => undefined);
+    for (const { imageKey } of questions) if (imageKey) void this.figures.load(imageKey);
+  }
+
+  startCard(plan: CardPlan): void {
+    const { edition } = this.bank.store.getState();
+    if (!edition || plan.questions.length === 0) return;
+    const { simulationMinutes } = this.choices.store.getState();
+    const { bankVersion } = edition.manifest;
+    this.study.start(
+      openCard(plan, { id: this.device.newId(), bankVersion, now: this.device.now(), simulationMinutes }),
+    );
+  }
+
+  /** Tries to send what is left, and says how many attempts the server still lacks. */
+  async syncBeforeLeaving(): Promise<number> {
+    const { unsynced } = this.study.history;
+    const patience = new Promise((resolve) => setTimeout(resolve, LAST_SYNC_PATIENCE_MS));
+    if (unsynced.size > 0) await Promise.race([this.sync.run(), patience]);
+    return unsynced.size;
+  }
+
+  async signOut(): Promise<void> {
+    await this.study.save();
+    await this.account.signOut();
+    // Offline the server cannot be told; the token is gone from the device either way.
+    this.api.call('DELETE', '/auth/session').catch(() => undefined);
+  }
+
+  async deleteAccount(password: string): Promise<void> {
+    await this.api.call('POST', '/me/delete', { password });
+    this.close();
+    this.study.discard();
+    await this.study.save();
+    await this.account.signOut();
+    await this.device.rows.remove(await this.device.rows.keys(this.prefix));
+  }
+}

@@ -1,0 +1,107 @@
+import {
+  hashOfImageKey,
+  MAX_PARTS_PER_REQUEST,
+  type BankManifest,
+  type FigureRef,
+  type PartRef,
+} from '@quiz/core/bank/manifest';
+import { inChunksOf } from '@quiz/core/collections';
+import { TRANSFER_TIMEOUT_MS, type Api } from '../api/client';
+import { unreachable } from '../api/failure';
+import type { Device, Row } from '../device/types';
+import { hashOfBytes, hashOfText, PART_PREFIX, partKey } from './storedBank';
+
+const PARALLEL_TRANSFERS = 6;
+/** Text travels at about a fifth of its size; this weighs it against figures on the progress bar. */
+const TEXT_COMPRESSION = 5;
+/** A pack with fewer figures missing than this is cheaper to fetch a figure at a time. */
+const PACK_WORTH_FETCHING = 0.5;
+
+export interface Transfer {
+  bytes: number;
+  run(api: Api): Promise<void>;
+}
+
+export function partListsOf(manifest: BankManifest): PartRef[][] {
+  return [manifest.index, ...Object.values(manifest.texts).map((parts) => parts.filter((part) => part !== null))];
+}
+
+function sizeOf(refs: readonly (PartRef | FigureRef)[]): number {
+  return refs.reduce((sum, [, bytes]) => sum + bytes, 0);
+}
+
+function partsTransfer(device: Device, parts: readonly PartRef[]): Transfer {
+  const hashes = parts.map(([hash]) => hash);
+  return {
+    bytes: sizeOf(parts) / TEXT_COMPRESSION,
+    async run(api) {
+      const texts = await api.call<string[]>('POST', '/bank/parts', { hashes }, { timeout: TRANSFER_TIMEOUT_MS });
+      const checked = await Promise.all(
+        hashes.map(async (hash, n): Promise<Row[]> => {
+          const text = texts[n] ?? '';
+          return (await hashOfText(device, text)) === hash ? [[partKey(hash), text]] : [];
+        }),
+      );
+      const sound = checked.flat();
+      await device.rows.write(sound);
+      if (sound.length < hashes.length) throw unreachable();
+    },
+  };
+}
+
+/** Stores each figure that matches its hash, so even a truncated reply leaves less to fetch. */
+async function storeFigures(device: Device, figures: readonly FigureRef[], bytes: Uint8Array): Promise<void> {
+  let end = 0;
+  const stored = await Promise.all(
+    figures.map(async ([imageKey, size]) => {
+      end += size;
+      const figure = bytes.slice(end - size, end);
+      if ((await hashOfBytes(device, figure)) !== hashOfImageKey(imageKey)) return false;
+      await device.figures.write(imageKey, figure);
+      return true;
+    }),
+  );
+  if (stored.includes(false)) throw unreachable();
+}
+
+export async function downloadFigure(device: Device, api: Api, imageKey: string): Promise<void> {
+  const bytes = await api.bytes(`/media/${imageKey}`);
+  await storeFigures(device, [[imageKey, bytes.length]], bytes);
+}
+
+/** The transfers that would complete this edition on the device; with `afresh`, as if it held nothing. */
+export async function planDownload(device: Device, manifest: BankManifest, afresh = false): Promise<Transfer[]> {
+  const held = new Set(
+    afresh ? [] : (await Promise.all([device.rows.keys(PART_PREFIX), device.figures.keys()])).flat(),
+  );
+  const texts = partListsOf(manifest)
+    .map((parts) => parts.filter(([hash]) => !held.has(partKey(hash))))
+    .flatMap((parts) => inChunksOf(MAX_PARTS_PER_REQUEST, parts))
+    .map((parts) => partsTransfer(device, parts));
+  const figures = manifest.packs.flatMap(({ hash, figures: packed }): Transfer[] => {
+    const missing = packed.filter(([imageKey]) => !held.has(imageKey));
+    if (missing.length < packed.length * PACK_WORTH_FETCHING) {
+      return missing.map(([imageKey, bytes]) => ({ bytes, run: (api) => downloadFigure(device, api, imageKey) }));
+    }
+    const run = async (api: Api): Promise<void> => storeFigures(device, packed, await api.bytes(`/bank/packs/${hash}`));
+    return [{ bytes: sizeOf(packed), run }];
+  });
+  return [...texts, ...figures];
+}
+
+/** After a failure no new transfer starts, but those under way finish, so that a retry has less to do. */
+export async function runDownload(api: Api, plan: Transfer[], onProgress: (fraction: number) => void): Promise<void> {
+  const total = plan.reduce((sum, { bytes }) => sum + bytes, 0);
+  const waiting = [...plan];
+  const errors: unknown[] = [];
+  let done = 0;
+  const work = async (): Promise<void> => {
+    for (let next = waiting.shift(); next && errors.length === 0; next = waiting.shift()) {
+      await next.run(api);
+      done += next.bytes;
+      onProgress(done / total);
+    }
+  };
+  await Promise.all(Array.from({ length: PARALLEL_TRANSFERS }, () => work().catch((error) => errors.push(error))));
+  if (errors.length > 0) throw errors[0];
+}
