@@ -16,10 +16,11 @@ export class TestServer {
   private constructor(
     readonly bankDir: string,
     readonly dataDir: string,
+    private readonly cliFile: string,
   ) {}
 
-  static async start(bankDir: string): Promise<TestServer> {
-    const server = new TestServer(bankDir, await mkdtemp(join(tmpdir(), 'quiz-e2e-')));
+  static async start(bankDir: string, cliFile = CLI_FILE): Promise<TestServer> {
+    const server = new TestServer(bankDir, await mkdtemp(join(tmpdir(), 'quiz-e2e-')), cliFile);
     await server.serve(bankDir === SAMPLE_BANK_DIR ? [] : ['--bank', bankDir]);
     return server;
   }
@@ -31,12 +32,12 @@ export class TestServer {
 
   /** Runs the operator's command line on this server's data, and gives its standard output. */
   async cli(...args: string[]): Promise<string> {
-    return (await promisify(execFile)(process.execPath, [CLI_FILE, ...args], { env: this.env })).stdout;
+    return (await promisify(execFile)(process.execPath, [this.cliFile, ...args], { env: this.env })).stdout;
   }
 
   /** After `stop`, starts again on the same address and data. */
   async serve(args: string[] = []): Promise<void> {
-    const child = spawn(process.execPath, [CLI_FILE, 'serve', ...args], { env: this.env });
+    const child = spawn(process.execPath, [this.cliFile, 'serve', ...args], { env: this.env });
     this.process = child;
     const logStart = this.log.length;
     this.url = await new Promise<string>((resolve, reject) => {
