@@ -1,0 +1,59 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Credentials } from '../support/api';
+
+/** The first sign-in downloads the bank. */
+const DOWNLOAD = { timeout: 45_000 };
+
+/** Pages under the one in view stay in the document, so text is looked for among what can be seen. */
+export function shown(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function button(page: Page | Locator, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Page, label: string): Locator {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+/** A tile or row, by the start of its title. */
+export function tile(page: Page, title: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${title}`) }).first();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function expectHome(page: Page): Promise<void> {
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible(DOWNLOAD);
+}
+
+export async function submitSignIn(page: Page, { username, password }: Credentials): Promise<void> {
+  await field(page, 'Username').fill(username);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+  await page.goto('/');
+  await submitSignIn(page, credentials);
+  await expectHome(page);
+}
+
+export async function submitJoin(page: Page, code: string, credentials: Credentials, category = 'B'): Promise<void> {
+  await field(page, 'Invite code').fill(code);
+  await field(page, 'Category').selectOption(category);
+  await field(page, 'Full name').fill('Giulia Rossi');
+  await field(page, 'Username').fill(credentials.username);
+  await field(page, 'Password').fill(credentials.password);
+  await button(page, 'Join').click();
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await openTab(page, 'Profile');
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
