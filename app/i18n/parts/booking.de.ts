@@ -1,1 +1,20 @@
-export const booking = {};
+export const booking = {
+  'school.sheet': 'Prüfungsbogen',
+  'school.sheetNote': 'Dein Ergebnis und deine Fehler',
+  'school.lessons': 'Lektionen',
+  'school.lessonsNote': 'Die schwersten Themen',
+  'school.theory': 'Theorie buchen',
+  'school.theoryNote': 'Ein Platz im Unterricht',
+  'school.driving': 'Fahrstunden',
+  'school.drivingNote': 'Buchen oder absagen',
+  'school.slides': 'Folien zu Phase 1',
+  'school.slidesNote': 'Für die Fahrprüfung',
+  'school.video': 'Video zur Prüfung',
+  'school.videoNote': 'So läuft die Prüfung ab',
+  'school.cards': 'Übungsbögen',
+  'school.cardsNote': 'Erstellen und zuweisen',
+  'school.sessions': 'Theoriestunden',
+  'school.sessionsNote': 'Termine und Plätze',
+  'school.slots': 'Fahrtermine',
+  'school.slotsNote': 'Zeiten und Buchungen',
+};

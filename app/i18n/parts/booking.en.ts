@@ -1,1 +1,20 @@
-export const booking = {};
+export const booking = {
+  'school.sheet': 'Exam sheet',
+  'school.sheetNote': 'Your result and errors',
+  'school.lessons': 'Review lessons',
+  'school.lessonsNote': 'The hardest topics',
+  'school.theory': 'Theory booking',
+  'school.theoryNote': 'A seat in class',
+  'school.driving': 'Driving lessons',
+  'school.drivingNote': 'Book or cancel',
+  'school.slides': 'Phase 1 slides',
+  'school.slidesNote': 'For the practical test',
+  'school.video': 'Exam video',
+  'school.videoNote': 'How the exam runs',
+  'school.cards': 'Teacher cards',
+  'school.cardsNote': 'Build and assign',
+  'school.sessions': 'Theory sessions',
+  'school.sessionsNote': 'Dates and seats',
+  'school.slots': 'Driving slots',
+  'school.slotsNote': 'Times and bookings',
+};

@@ -1,1 +1,20 @@
-export const booking = {};
+export const booking = {
+  'school.sheet': 'Fiche d’examen',
+  'school.sheetNote': 'Votre résultat et vos erreurs',
+  'school.lessons': 'Leçons de révision',
+  'school.lessonsNote': 'Les thèmes les plus durs',
+  'school.theory': 'Réserver un cours',
+  'school.theoryNote': 'Une place en salle',
+  'school.driving': 'Leçons de conduite',
+  'school.drivingNote': 'Réserver ou annuler',
+  'school.slides': 'Diapos de la phase 1',
+  'school.slidesNote': 'Pour l’épreuve pratique',
+  'school.video': 'Vidéo de l’examen',
+  'school.videoNote': 'Le déroulement de l’examen',
+  'school.cards': 'Fiches pour les élèves',
+  'school.cardsNote': 'Créer et attribuer',
+  'school.sessions': 'Cours de théorie',
+  'school.sessionsNote': 'Dates et places',
+  'school.slots': 'Créneaux de conduite',
+  'school.slotsNote': 'Horaires et réservations',
+};

@@ -1,1 +1,20 @@
-export const booking = {};
+export const booking = {
+  'school.sheet': 'Scheda d’esame',
+  'school.sheetNote': 'Il tuo esito e gli errori',
+  'school.lessons': 'Lezioni di ripasso',
+  'school.lessonsNote': 'Gli argomenti più difficili',
+  'school.theory': 'Prenota la teoria',
+  'school.theoryNote': 'Un posto in aula',
+  'school.driving': 'Lezioni di guida',
+  'school.drivingNote': 'Prenota o disdici',
+  'school.slides': 'Slide della fase 1',
+  'school.slidesNote': 'Per l’esame pratico',
+  'school.video': 'Video d’esame',
+  'school.videoNote': 'Come si svolge l’esame',
+  'school.cards': 'Schede per gli allievi',
+  'school.cardsNote': 'Crea e assegna',
+  'school.sessions': 'Lezioni di teoria',
+  'school.sessionsNote': 'Date e posti',
+  'school.slots': 'Orari di guida',
+  'school.slotsNote': 'Orari e prenotazioni',
+};

@@ -1,8 +1,19 @@
 import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
 import { Page } from '../../components/page/Page';
+import { useUser } from '../../context/DeskContext';
 import { useTranslation } from '../../hooks/useTranslation';
+import { SchoolTiles } from './SchoolTiles';
 
 export function SchoolScreen(): ReactNode {
   const t = useTranslation();
-  return <Page title={t('tab.School')} />;
+  const { schoolName } = useUser();
+  return (
+    <Page title={t('tab.School')}>
+      <AppText kind="section" level={2}>
+        {schoolName}
+      </AppText>
+      <SchoolTiles routes={['ExamSheet', 'Lessons', 'TheorySessions', 'DrivingLessons', 'Slides', 'Video']} />
+    </Page>
+  );
 }
