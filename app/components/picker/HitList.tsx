@@ -1,0 +1,83 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import type { Question } from '@quiz/core/bank/question';
+import type { Findings } from '@quiz/core/search/findQuestions';
+import { space } from '../../constants/theme';
+import { useUser } from '../../context/DeskContext';
+import { useTranslation } from '../../hooks/useTranslation';
+import { Button } from '../Button';
+import { HitRow } from './HitRow';
+
+/** A keystroke draws only this many hits. The rest follow once the typing pauses. */
+const FIRST_HITS = 4;
+const PAUSE_MS = 150;
+const PAGE = 20;
+
+interface Props {
+  findings: Findings;
+  tickedIds: readonly string[];
+  /** The position of the hit that Enter would tick. */
+  active: number;
+  onToggle: (question: Question) => void;
+}
+
+export function HitList({ findings, tickedIds, active, onToggle }: Props): ReactNode {
+  const t = useTranslation();
+  const ownLanguage = useUser().language;
+  const { hits, matched, language = ownLanguage } = findings;
+  const list = useRef<ScrollView>(null);
+  const activeRow = useRef<View>(null);
+  const scrolled = useRef(false);
+  const [drawn, setDrawn] = useState<{ findings: Findings; count: number }>();
+  const count = Math.max(drawn?.findings === findings ? drawn.count : FIRST_HITS, active + 2);
+  const drawMore = (): void => setDrawn({ findings, count: count + PAGE });
+
+  useEffect(() => {
+    if (scrolled.current) list.current?.scrollTo({ y: 0, animated: false });
+    const pause = setTimeout(() => setDrawn({ findings, count: PAGE }), PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [findings]);
+
+  useEffect(() => {
+    // Only a browser has arrow keys, and there a view is an element.
+    const row = activeRow.current as Partial<Element> | null;
+    if (active > 0 || scrolled.current) row?.scrollIntoView?.({ block: 'nearest' });
+  }, [active]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    scrolled.current = contentOffset.y > 0;
+    const nearTheEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (scrolled.current && nearTheEnd && count < hits.length) drawMore();
+  }
+
+  return (
+    <ScrollView
+      ref={list}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={onScroll}
+    >
+      {hits.slice(0, count).map((question, position) => (
+        // Keyed by position, so that a keystroke refills the rows and does not build them anew.
+        <View key={position} ref={position === active ? activeRow : undefined}>
+          <HitRow
+            {...{ question, language, matched, onToggle }}
+            ticked={tickedIds.includes(question.id)}
+            active={position === active}
+          />
+        </View>
+      ))}
+      {count >= PAGE && count < hits.length ? (
+        <Button
+          look="link"
+          label={t('explanation.more', { count: t.number(hits.length - count) })}
+          onPress={drawMore}
+        />
+      ) : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm, paddingBottom: space.md } });

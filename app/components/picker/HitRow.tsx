@@ -1,0 +1,68 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Question } from '@quiz/core/bank/question';
+import type { OfficialLanguage } from '@quiz/core/languages';
+import { colors, radii, sizes, space } from '../../constants/theme';
+import { useEdition } from '../../context/DeskContext';
+import { useOfficialText } from '../../hooks/useOfficialText';
+import { useTranslation } from '../../hooks/useTranslation';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { keysWithin } from './keys';
+import { QuestionLine } from './QuestionLine';
+
+interface Props {
+  question: Question;
+  language: OfficialLanguage;
+  matched: ReadonlySet<string> | undefined;
+  ticked: boolean;
+  /** Enter would tick this one. */
+  active: boolean;
+  onToggle: (question: Question) => void;
+}
+
+export const HitRow = memo(function HitRow({
+  question,
+  language,
+  matched,
+  ticked,
+  active,
+  onToggle,
+}: Props): ReactNode {
+  const t = useTranslation();
+  const topic = useEdition().topicName(question.topicId, t.language);
+  const toggle = (): void => onToggle(question);
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={ticked}
+      aria-current={active}
+      tabIndex={active ? 0 : -1}
+      onPress={toggle}
+      style={[styles.row, active && styles.active]}
+      {...keysWithin({ ' ': toggle })}
+    >
+      <QuestionLine imageKey={question.imageKey} passage={useOfficialText(question, language)} matched={matched}>
+        <AppText kind="note">
+          {t('picker.facts', { id: question.id, topic, answer: t(`answer.${question.correct}`) })}
+        </AppText>
+      </QuestionLine>
+      <Icon name={ticked ? 'checkbox' : 'square-outline'} color={ticked ? 'primary' : 'supporting'} />
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radii.row,
+    borderWidth: sizes.outline,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  active: { borderColor: colors.primary },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { Passage } from '@quiz/core/bank/wording';
+import { markWords } from '@quiz/core/search/words';
+import { colors, sizes, space, weights } from '../../constants/theme';
+import { AppText } from '../AppText';
+import { Figure } from '../question/Figure';
+
+interface Props {
+  imageKey: string | null;
+  passage: Passage | undefined;
+  /** The folded words to mark. */
+  matched?: ReadonlySet<string>;
+  /** Goes beneath the words. */
+  children: ReactNode;
+}
+
+/** A question in little room: its figure beside its words. For a parent that lays its children in a row. */
+export function QuestionLine({ imageKey, passage, matched, children }: Props): ReactNode {
+  const text = passage?.text ?? '';
+  return (
+    <>
+      {imageKey ? <Figure thumbnail imageKey={imageKey} style={styles.figure} /> : null}
+      <View style={styles.words}>
+        <AppText color="text" lang={passage?.language}>
+          {matched
+            ? markWords(text, matched).map((run, n) =>
+                n % 2 === 0 ? (
+                  run
+                ) : (
+                  <Text key={n} testID="match" style={styles.match}>
+                    {run}
+                  </Text>
+                ),
+              )
+            : text}
+        </AppText>
+        {children}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { width: sizes.thumbnail, height: sizes.thumbnail },
+  words: { flex: 1, gap: space.xs },
+  match: { fontFamily: weights.emphasis, color: colors.onPrimaryWash, backgroundColor: colors.primaryWash },
+});

@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { inChunksOf } from '@quiz/core/collections';
+import { OFFICIAL_LANGUAGES, type OfficialLanguage } from '@quiz/core/languages';
+import type { WordIndexes } from '@quiz/core/search/findQuestions';
+import { WordIndex } from '@quiz/core/search/WordIndex';
+import type { Edition } from '../bank/Edition';
+
+/** Indexing gives way to typing this often. */
+const SLICE_MS = 10;
+const STATEMENTS_A_STEP = 50;
+const STATEMENTS_A_READ = 2500;
+
+export interface Indexing {
+  indexes: WordIndexes;
+  state: 'building' | 'ready' | 'failed';
+}
+
+const stores = new WeakMap<Edition, StoreApi<Indexing>>();
+
+async function indexLanguage(edition: Edition, language: OfficialLanguage): Promise<WordIndex> {
+  const index = new WordIndex();
+  for (const questions of inChunksOf(STATEMENTS_A_READ, edition.questions.all)) {
+    await edition.loadTexts(questions, [language]);
+    let sliceStart = performance.now();
+    for (const step of inChunksOf(STATEMENTS_A_STEP, questions)) {
+      for (const question of step) index.add(edition.textOf(question, language));
+      if (performance.now() - sliceStart < SLICE_MS) continue;
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceStart = performance.now();
+    }
+  }
+  return index;
+}
+
+async function build(edition: Edition, store: StoreApi<Indexing>): Promise<void> {
+  for (const language of OFFICIAL_LANGUAGES.filter((each) => edition.hasLanguage(each))) {
+    const index = await indexLanguage(edition, language);
+    store.setState(({ indexes }) => ({ indexes: new Map(indexes).set(language, index) }));
+  }
+  store.setState({ state: 'ready' });
+}
+
+/** The edition's word indexes, which the first call starts to build, Italian first. After a failure, the next does. */
+export function searchIndexesOf(edition: Edition): StoreApi<Indexing> {
+  const held = stores.get(edition);
+  if (held) return held;
+  const store = createStore<Indexing>(() => ({ indexes: new Map(), state: 'building' }));
+  stores.set(edition, store);
+  build(edition, store).catch(() => {
+    stores.delete(edition);
+    store.setState({ state: 'failed' });
+  });
+  return store;
+}

@@ -1,0 +1,32 @@
+/** Latin letters, their combining accents and digits. An apostrophe of any style ends a word, so `e'` reads as `è`. */
+const WORD = /(?:[0-9A-Za-zÀ-ÖØ-öø-ɏ]|[\u0300-\u036f])+/g;
+const HYPHEN_AT_LINE_END = /(?<=\p{L})(?:-\s+|\u00ad\s*)(?=\p{Ll})/gu;
+
+export function splitWords(text: string): string[] {
+  return text.match(WORD) ?? [];
+}
+
+/** The form in which words are compared: no case and no accents. */
+export function fold(word: string): string {
+  const plain = word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+  return plain.replaceAll('ß', 'ss').replaceAll('œ', 'oe');
+}
+
+/** The folded words of typed or pasted text, with those that a line break split made whole. */
+export function queryWords(query: string): string[] {
+  return splitWords(query.normalize('NFKC').replace(HYPHEN_AT_LINE_END, '')).map(fold);
+}
+
+/** Cuts a text into runs that alternate: unmarked first (perhaps empty), then marked. */
+export function markWords(text: string, matched: ReadonlySet<string>): string[] {
+  const runs: string[] = [];
+  let end = 0;
+  for (const { 0: word, index } of text.matchAll(WORD)) {
+    if (!matched.has(fold(word))) continue;
+    const gap = text.slice(end, index);
+    if (runs.length > 0 && gap.length <= 1) runs.push(`${runs.pop()}${gap}${word}`);
+    else runs.push(gap, word);
+    end = index + word.length;
+  }
+  return [...runs, text.slice(end)];
+}
