@@ -1,125 +1,18 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import type { Category } from '@quiz/core/accounts/user';
-import type { Question } from '@quiz/core/bank/question';
-import { MAX_QUERY_LENGTH, type Findings } from '@quiz/core/search/findQuestions';
-import { space } from '../../constants/theme';
-import { useQuestionSearch } from '../../hooks/useQuestionSearch';
-import { useTranslation } from '../../hooks/useTranslation';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Field } from '../form/Field';
-import { SampleTag } from '../SampleTag';
-import { FigureGrid } from './FigureGrid';
-import { HitList } from './HitList';
-import { keysWithin } from './keys';
-import { PickerFilters } from './PickerFilters';
-import { PickerStatus } from './PickerStatus';
+import type { ReactNode } from 'react';
+import type { Edition } from '../../services/bank/Edition';
+import { lazily } from '../lazily';
+import type { PickerProps } from './SearchPane';
 
-interface Props {
-  category: Category;
-  tickedIds: readonly string[];
-  /** Pasted numbers call this several times before the next render. */
-  onToggle: (question: Question) => void;
-  autoFocus?: boolean;
-}
+// Loaded apart: code that two screens import goes into the bundle that every student loads at start.
+const SearchPane = lazily(async () => (await import('./SearchPane')).SearchPane);
 
 /** Finds questions by number, words, topic or figure. It fills its parent, and brings no side margins. */
-export function QuestionPicker(props: Props): ReactNode {
-  return <Picker key={props.category} {...props} />;
+export function QuestionPicker(props: PickerProps): ReactNode {
+  return <SearchPane key={props.category} {...props} />;
 }
 
-function Picker({ category, tickedIds, onToggle, autoFocus }: Props): ReactNode {
-  const t = useTranslation();
-  const field = useRef<TextInput>(null);
-  const [query, setQuery] = useState('');
-  const [topicId, setTopicId] = useState('');
-  const [figure, setFigure] = useState({ imageKey: '', gridOpen: false });
-  const [moved, setMoved] = useState<{ findings: Findings; position: number }>();
-  const { imageKey, gridOpen } = figure;
-  const search = useQuestionSearch(query, { category, topicId, imageKey });
-  const { findings, twins } = search;
-  const { kind, hits, unknown = [], elsewhere = [] } = findings;
-  const narrowed = topicId !== '' || imageKey !== '';
-  const listed = !gridOpen && (kind !== 'everything' || narrowed);
-  // Enter never guesses: not among statements that only the figure tells apart, nor in a list that nothing ranked.
-  const unmoved = kind === 'everything' || twins > 1 ? -1 : 0;
-  const active = moved?.findings === findings ? moved.position : unmoved;
-  const unticked = hits.filter(({ id }) => kind === 'numbers' && !tickedIds.includes(id));
-
-  const latestToggle = useRef(onToggle);
-  useLayoutEffect(() => void (latestToggle.current = onToggle));
-  const toggle = useCallback((question: Question) => latestToggle.current(question), []);
-  const onFigure = useCallback(
-    () => setFigure((now) => ({ imageKey: '', gridOpen: !now.gridOpen && !now.imageKey })),
-    [],
-  );
-  const onTopic = useCallback((chosen: string) => {
-    setTopicId(chosen);
-    setFigure((now) => ({ ...now, imageKey: '' }));
-  }, []);
-
-  function startOver(left = ''): void {
-    setQuery(left);
-    setFigure({ imageKey: '', gridOpen: false });
-  }
-
-  function tickNumbers(): void {
-    unticked.forEach(toggle);
-    startOver([...unknown, ...elsewhere].join(' '));
-  }
-
-  function tickActive(): void {
-    if (kind === 'numbers') return tickNumbers();
-    const question = listed && hits[active];
-    if (!question) return twins > 1 && !imageKey ? setFigure({ imageKey, gridOpen: true }) : undefined;
-    if (!tickedIds.includes(question.id)) toggle(question);
-    startOver();
-  }
-
-  function move(step: 1 | -1): void {
-    setMoved({ findings, position: Math.max(0, Math.min(hits.length - 1, active + step)) });
-  }
-
-  function chooseFigure(chosen: string, byKeyboard: boolean): void {
-    setFigure({ imageKey: chosen, gridOpen: false });
-    if (byKeyboard) field.current?.focus();
-  }
-
-  return (
-    <View style={styles.picker}>
-      <View {...keysWithin({ ArrowDown: () => move(1), ArrowUp: () => move(-1), Escape: () => startOver() })}>
-        <Field
-          ref={field}
-          hideLabel
-          icon="search-outline"
-          label={t('picker.search')}
-          placeholder={t('picker.placeholder')}
-          value={query}
-          maxLength={MAX_QUERY_LENGTH}
-          autoFocus={autoFocus}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          selectTextOnFocus
-          clearButtonMode="while-editing"
-          returnKeyType="done"
-          blurOnSubmit={false}
-          onChangeText={setQuery}
-          onSubmitEditing={tickActive}
-        />
-      </View>
-      <PickerFilters {...{ category, topicId, imageKey, gridOpen, onTopic, onFigure }} />
-      <SampleTag />
-      <PickerStatus {...{ search, category, narrowed, gridOpen }} />
-      {unticked.length > 1 ? (
-        <Button small look="quiet" label={t('picker.tickAll', { count: unticked.length })} onPress={tickNumbers} />
-      ) : null}
-      {gridOpen ? <FigureGrid questions={hits} onChoose={chooseFigure} /> : null}
-      {listed ? <HitList {...{ findings, tickedIds, active }} onToggle={toggle} /> : null}
-      {listed || gridOpen ? null : <EmptyState icon="search-outline" message={t('picker.how')} />}
-    </View>
-  );
+/** Loads the picker and starts its index, for a screen that leads to it. */
+export async function preparePicker(edition: Edition): Promise<void> {
+  await SearchPane.preload();
+  (await import('./SearchPane')).searchIndexesOf(edition);
 }
-
-const styles = StyleSheet.create({ picker: { flex: 1, gap: space.sm } });
