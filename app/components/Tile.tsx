@@ -18,12 +18,18 @@ interface Props {
 }
 
 export function Tile({ icon, title, note, count, onPress, disabled }: Props): ReactNode {
-  const { short } = useScreenSize();
+  const { short, largeText } = useScreenSize();
   return (
     <Tappable
       disabled={disabled}
       onPress={onPress}
-      style={[cardStyles.card, styles.tile, short && styles.tight, disabled && styles.disabled]}
+      style={[
+        cardStyles.card,
+        styles.tile,
+        short && styles.tight,
+        largeText && styles.alone,
+        disabled && styles.disabled,
+      ]}
     >
       <IconSquare icon={icon} tone={disabled ? 'neutral' : 'primary'} large={!short} />
       <View>
@@ -50,6 +56,7 @@ const styles = StyleSheet.create({
   // Two to a row, and one where large text would otherwise break a word.
   tile: { flexGrow: 1, flexBasis: '40%', minWidth: 'auto', maxWidth: '100%' },
   count: { position: 'absolute', top: space.lg, right: space.lg },
+  alone: { flexBasis: '100%' },
   tight: { padding: space.md, gap: space.xs },
   disabled: { backgroundColor: colors.field },
 });

@@ -96,4 +96,6 @@ export const typeScale = {
   label: [12, 18, 'emphasis'],
 } as const satisfies Record<string, readonly [number, number, keyof typeof weights]>;
 
+/** Past this text size on a phone, what stood side by side is stacked. */
+export const LARGE_TEXT_SCALE = 1.3;
 export const MAX_TEXT_SCALE = 2;

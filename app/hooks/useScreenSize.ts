@@ -1,7 +1,11 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes } from '../constants/theme';
+import { LARGE_TEXT_SCALE, sizes } from '../constants/theme';
 
-export function useScreenSize(): { short: boolean; wide: boolean } {
-  const { width, height } = useWindowDimensions();
-  return { short: height < sizes.shortScreen, wide: width >= sizes.wideScreen };
+export function useScreenSize(): { short: boolean; wide: boolean; largeText: boolean } {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    short: height < sizes.shortScreen,
+    wide: width >= sizes.wideScreen,
+    largeText: fontScale > LARGE_TEXT_SCALE,
+  };
 }

@@ -28,7 +28,7 @@ function useCatchingUp(): void {
       stops.push(watchNetwork(server ?? ''), lookForVoices());
       void desk.catchUp();
     };
-    const launch = setTimeout(begin, desk.bank.store.getState().edition ? LAUNCH_GRACE_MS : 0);
+    const launch = setTimeout(begin, LAUNCH_GRACE_MS);
     return () => {
       clearTimeout(launch);
       for (const stop of stops) stop();

@@ -73,7 +73,8 @@ export class Desk {
       this.device.rows.watch(LIVE_KEY, () => void this.bank.load().catch(() => undefined)),
       this.study.store.subscribe((now, before) => {
         if (before.open && !now.open) void this.bank.quizEnded();
-        if (now.finished !== before.finished) setTimeout(() => void this.sync.run(), SYNC_AFTER_FINISH_MS);
+        if (now.finished?.attempt !== before.finished?.attempt)
+          setTimeout(() => void this.sync.run(), SYNC_AFTER_FINISH_MS);
       }),
     ];
   }
@@ -123,6 +124,8 @@ export class Desk {
 
   async signOut(): Promise<void> {
     await this.study.save();
+    const atRisk = this.study.store.getState().saveFailed && this.study.history.unsynced.size > 0;
+    if (atRisk) throw new Error('Attempts are neither stored nor sent');
     await this.account.signOut();
     // Offline the server cannot be told; the token is gone from the device either way.
     this.api.call('DELETE', '/auth/session').catch(() => undefined);

@@ -22,7 +22,7 @@ export function Band({ title, back, right }: Props): ReactNode {
           <IconButton icon="chevron-back" color="onColor" label={t('common.back')} onPress={navigation.goBack} />
         ) : null}
       </View>
-      <AppText kind="title" color="onColor" level={1} numberOfLines={1} style={styles.title}>
+      <AppText kind="title" color="onColor" level={1} numberOfLines={2} centered fixedSize style={styles.title}>
         {title}
       </AppText>
       <View style={[styles.side, styles.right]}>{right}</View>

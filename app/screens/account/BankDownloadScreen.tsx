@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { FailureNotice } from '../../components/FailureNotice';
 import { EntryPage } from '../../components/page/EntryPage';
@@ -11,6 +11,7 @@ export function BankDownloadScreen(): ReactNode {
   const t = useTranslation();
   const { bank } = useDesk();
   const { progress, failure } = useStore(bank.store);
+  useEffect(() => void bank.download(), [bank]);
   return (
     <EntryPage
       title={t(failure ? 'bank.stopped' : 'bank.downloading')}

@@ -16,6 +16,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { describeOutcome } from '../../i18n/describeOutcome';
 import { SaveNotice } from './SaveNotice';
 import { ScoreRing } from './ScoreRing';
+import { TimedOutLine } from './TimedOutNotice';
 
 export function ResultSummary({ attempt }: { attempt: Attempt }): ReactNode {
   const t = useTranslation();
@@ -28,6 +29,7 @@ export function ResultSummary({ attempt }: { attempt: Attempt }): ReactNode {
   return (
     <>
       <SaveNotice />
+      <TimedOutLine attemptId={attempt.id} />
       <SampleTag />
       <View style={styles.verdict}>
         <ScoreRing right={questionIds.length - errors} size={questionIds.length} color={tones[tone].solid} />

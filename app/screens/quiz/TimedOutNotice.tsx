@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
 import { useDesk } from '../../context/DeskContext';
 import { useStoreInView } from '../../hooks/useStoreInView';
@@ -15,4 +15,14 @@ export function TimedOutNotice(): ReactNode {
   if (!attemptId) return null;
   const action = { label: t('results.title'), onPress: () => navigation.navigate('Results', { attemptId }) };
   return <Notice tone="warning" icon="timer-outline" title={t('home.timedOut')} action={action} />;
+}
+
+/** On Results, says why the quiz ended by itself. Once it has been said here, Home no longer says it. */
+export function TimedOutLine({ attemptId }: { attemptId: string }): ReactNode {
+  const t = useTranslation();
+  const { study } = useDesk();
+  const [{ finished }] = useState(study.store.getState);
+  useEffect(() => study.noteResultSeen(attemptId), [study, attemptId]);
+  if (!finished?.timedOut || finished.attempt.id !== attemptId) return null;
+  return <Notice tone="warning" icon="timer-outline" title={t('home.timedOut')} />;
 }

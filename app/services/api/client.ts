@@ -7,7 +7,7 @@ const TIMEOUT_MS = 15_000;
 export const TRANSFER_TIMEOUT_MS = 120_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-type Options = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'headers' | 'onDownloadProgress'>;
+type Options = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'headers'>;
 
 /** Calls our server. Every failure is thrown as an `ApiError`. */
 export interface Api {
@@ -52,7 +52,15 @@ export function createApi(server: string, credentials?: Credentials): Api {
       return data as Reply;
     },
     async bytes(url, options) {
-      const { data } = await send({ timeout: TRANSFER_TIMEOUT_MS, ...options, url, responseType: 'arraybuffer' });
+      // The device keeps these itself, and a second try must not be answered with the first one's bad copy.
+      const headers = { 'Cache-Control': 'no-cache' };
+      const { data } = await send({
+        timeout: TRANSFER_TIMEOUT_MS,
+        ...options,
+        url,
+        headers,
+        responseType: 'arraybuffer',
+      });
       return new Uint8Array(data as ArrayBuffer);
     },
     source: (path) => ({ uri: server + path, headers: authorization }),

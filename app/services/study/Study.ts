@@ -118,6 +118,14 @@ export class Study {
     void this.save();
   }
 
+  /** Ends the reminder that the timer finished this attempt. */
+  noteResultSeen(attemptId: string): void {
+    const { finished } = this.store.getState();
+    if (finished?.timedOut && finished.attempt.id === attemptId) {
+      this.store.setState({ finished: { ...finished, timedOut: false } });
+    }
+  }
+
   /** Takes in what the server sent. */
   async receive(attempts: readonly Attempt[], entry: HistoryEntry): Promise<void> {
     this.journal.record(attempts, entry);

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+import { de } from './de';
+import { describeOutcome } from './describeOutcome';
+import { en } from './en';
+import { fr } from './fr';
+import { it } from './it';
+import { translatorFor } from './translator';
+
+const slotsOf = (dictionary: Record<string, string>) =>
+  Object.fromEntries(Object.entries(dictionary).map(([key, text]) => [key, (text.match(/\{\w+\}/g) ?? []).sort()]));
+
+test.each(Object.entries({ it, fr, de }))('%s fills the same slots as English', (_, dictionary) => {
+  expect(slotsOf(dictionary)).toEqual(slotsOf(en));
+});
+
+test('counts take the plural of their language', () => {
+  expect(describeOutcome(false, 4, translatorFor('en')).label).toBe('fail, 4 errors');
+  expect(describeOutcome(true, 1, translatorFor('en')).label).toBe('pass, 1 error');
+  expect(describeOutcome(null, 0, translatorFor('it')).label).toBe('0 errori');
+  expect(describeOutcome(null, 0, translatorFor('fr')).label).toBe('0 erreur');
+});
+
+test('what a user typed is put in as it stands', () => {
+  expect(translatorFor('en')('home.greeting', { name: '$& {name}' })).toBe('Hello, $& {name}!');
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { MAX_ERRORS_TO_PASS } from '@quiz/core/quiz/attempt';
+import { passesExam } from '@quiz/core/quiz/grading';
+import { colors, sizes, space, typeScale, weights } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useChartWidth } from './chartWidth';
+
+const SECTIONS = 3;
+const AXIS_WIDTH = 28;
+const POINT_RADIUS = 4;
+const PASS_LINE = { type: 'dashed', color: colors.success, thickness: 1, dashWidth: 6, dashGap: 4 };
+
+export function ErrorLine({ points }: { points: readonly number[] }): ReactNode {
+  const t = useTranslation();
+  const width = useChartWidth() - AXIS_WIDTH;
+  const inset = points.length > 1 ? space.md : width / 2;
+  // Whole steps, with room above the pass mark.
+  const top = Math.ceil(Math.max(MAX_ERRORS_TO_PASS + 1, ...points) / SECTIONS) * SECTIONS;
+  const data = points.map((value) => ({ value, dataPointColor: passesExam(value) ? colors.success : colors.primary }));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('stats.chart', { points: points.map(t.number).join(', ') })}
+      style={styles.chart}
+    >
+      <LineChart
+        data={data}
+        width={width}
+        height={sizes.chart}
+        maxValue={top}
+        noOfSections={SECTIONS}
+        initialSpacing={inset}
+        endSpacing={0}
+        spacing={(width - 2 * inset) / Math.max(1, points.length - 1)}
+        disableScroll
+        color={colors.primary}
+        thickness={2}
+        dataPointsRadius={POINT_RADIUS}
+        rulesType="solid"
+        rulesColor={colors.outline}
+        xAxisColor={colors.outline}
+        xAxisLabelsHeight={0}
+        yAxisThickness={0}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisTextStyle={styles.axis}
+        showReferenceLine1
+        referenceLine1Position={MAX_ERRORS_TO_PASS}
+        referenceLine1Config={PASS_LINE}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { pointerEvents: 'none', overflow: 'hidden', paddingBottom: space.md },
+  axis: { fontFamily: weights.prose, fontSize: typeScale.note[0], color: colors.supporting },
+});
