@@ -1,1 +1,4 @@
-export interface SessionTables {}
+export interface SessionTables {
+  sessions: { id: string; schoolId: string; startsAt: number; endsAt: number; capacity: number };
+  seats: { sessionId: string; studentId: string; reminded: number };
+}

@@ -1,1 +1,13 @@
-export interface SlotTables {}
+export interface SlotTables {
+  slots: {
+    id: string;
+    schoolId: string;
+    teacherId: string;
+    studentId: string | null;
+    startsAt: number;
+    endsAt: number;
+    /** A booked slot reads as `done` once it has ended. */
+    state: 'open' | 'booked' | 'cancelled';
+    reminded: number;
+  };
+}

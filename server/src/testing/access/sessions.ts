@@ -1,3 +1,32 @@
+import { addSession, hoursAhead } from '../timetable';
 import type { AccessRow } from './row';
 
-export const sessionAccess: AccessRow[] = [];
+function onBookedSession(route: string, statuses: AccessRow['statuses']): AccessRow {
+  const [method, path = ''] = route.split(' ');
+  return {
+    route,
+    statuses,
+    async arrange({ server, teacher, student }) {
+      const { id, schoolId } = await addSession(server, teacher, 48, 5, student);
+      return {
+        url: path.replace(':id', id).replace(':studentId', student.id),
+        // Naming an existing session must not let another school's teacher change it.
+        body:
+          method === 'PUT' || route === 'POST /sessions' ? { id, ...hoursAhead(server, 50), capacity: 5 } : undefined,
+        schoolSecret: schoolId,
+        studentSecret: student.id,
+      };
+    },
+  };
+}
+
+export const sessionAccess: AccessRow[] = [
+  onBookedSession('GET /sessions', [401, 200, 200, 200, 200]),
+  onBookedSession('GET /sessions/:id', [401, 200, 200, 200, 404]),
+  onBookedSession('POST /sessions', [401, 403, 403, 200, 404]),
+  onBookedSession('PUT /sessions/:id', [401, 403, 403, 200, 404]),
+  onBookedSession('DELETE /sessions/:id', [401, 403, 403, 204, 404]),
+  onBookedSession('POST /sessions/:id/book', [401, 200, 200, 403, 403]),
+  onBookedSession('POST /sessions/:id/cancel', [401, 200, 200, 403, 403]),
+  onBookedSession('DELETE /sessions/:id/seats/:studentId', [401, 403, 403, 200, 404]),
+];

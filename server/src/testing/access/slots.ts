@@ -1,3 +1,25 @@
+import { addSlot, hoursAhead } from '../timetable';
 import type { AccessRow } from './row';
 
-export const slotAccess: AccessRow[] = [];
+function onBookedSlot(route: string, statuses: AccessRow['statuses']): AccessRow {
+  const [method, path = ''] = route.split(' ');
+  return {
+    route,
+    statuses,
+    async arrange({ server, teacher, student }) {
+      const { id } = await addSlot(server, teacher, 48, student);
+      const body = method === 'PUT' || route === 'POST /slots' ? { id, ...hoursAhead(server, 50) } : undefined;
+      return { url: path.replace(':id', id), body, schoolSecret: teacher.id, studentSecret: student.id };
+    },
+  };
+}
+
+export const slotAccess: AccessRow[] = [
+  onBookedSlot('GET /slots', [401, 200, 200, 200, 200]),
+  onBookedSlot('GET /slots/:id', [401, 200, 404, 200, 404]),
+  onBookedSlot('POST /slots', [401, 403, 403, 200, 404]),
+  onBookedSlot('PUT /slots/:id', [401, 403, 403, 200, 404]),
+  onBookedSlot('DELETE /slots/:id', [401, 403, 403, 204, 404]),
+  onBookedSlot('POST /slots/:id/book', [401, 200, 409, 403, 403]),
+  onBookedSlot('POST /slots/:id/cancel', [401, 200, 404, 200, 404]),
+];

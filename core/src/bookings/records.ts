@@ -1,0 +1,27 @@
+export interface Timed {
+  /** ISO 8601. */
+  startsAt: string;
+  durationMin: number;
+}
+
+export interface TheorySession extends Timed {
+  id: string;
+  schoolId: string;
+  capacity: number;
+  seatsLeft: number;
+  /** A student is told of their own seat only. */
+  bookedBy: string[];
+  /** The same people as `bookedBy`, by name. */
+  students: { id: string; displayName: string }[];
+}
+
+export interface DrivingSlot extends Timed {
+  id: string;
+  schoolId: string;
+  teacherId: string;
+  teacherName: string;
+  studentId: string | null;
+  studentName: string | null;
+  /** `cancelled` is a slot that the school removed; a student's cancellation opens it again. */
+  state: 'open' | 'booked' | 'cancelled' | 'done';
+}

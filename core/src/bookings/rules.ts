@@ -1,0 +1,27 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
+import type { Timed } from './records';
+
+export const MOST_UPCOMING_LESSONS = 2;
+export const CANCELLATION_HOURS = 24;
+
+/** Epoch milliseconds or ISO 8601. */
+export type Instant = number | string;
+
+export function endOf({ startsAt, durationMin }: Timed): number {
+  return addMinutes(startsAt, durationMin).getTime();
+}
+
+export function hasStarted(startsAt: Instant, now: number): boolean {
+  return new Date(startsAt).getTime() <= now;
+}
+
+/** Counts hours that really pass, so a clock change moves nothing. Exactly 24 hours ahead is still in time. */
+export function mayCancelLesson(startsAt: Instant, now: number): boolean {
+  return now <= subHours(startsAt, CANCELLATION_HOURS).getTime();
+}
+
+export function isAtLessonLimit(lessons: readonly { state: string; startsAt: Instant }[], now: number): boolean {
+  const upcoming = lessons.filter(({ state, startsAt }) => state === 'booked' && !hasStarted(startsAt, now));
+  return upcoming.length >= MOST_UPCOMING_LESSONS;
+}

@@ -1,0 +1,34 @@
+import type { Booking } from '@quiz/core/notifications/notices';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../database/tables';
+
+interface BookingRow {
+  kind: Booking['kind'];
+  id: string;
+  schoolId: string;
+  studentId: string;
+  startsAt: number;
+  reminded: number;
+}
+
+export type BookingSelection = SelectQueryBuilder<{ bookings: BookingRow }, 'bookings', BookingRow>;
+
+/** Every seat and driving lesson that has not started, as one table. */
+export function selectUpcomingBookings(db: Database, now: number): BookingSelection {
+  const columns = ['id', 'schoolId', 'studentId', 'startsAt', 'reminded'] as const;
+  const kind = sql.lit<Booking['kind']>;
+  const seats = db
+    .selectFrom('sessions')
+    .innerJoin('seats', 'sessionId', 'id')
+    .select([kind('session').as('kind'), ...columns]);
+  const lessons = db
+    .selectFrom('slots')
+    .select([kind('slot').as('kind'), ...columns])
+    .where('state', '=', 'booked')
+    .$narrowType<{ studentId: string }>();
+  return db.selectFrom(seats.unionAll(lessons).as('bookings')).selectAll().where('startsAt', '>', now);
+}
+
+export function toBooking({ kind, id, startsAt }: Pick<BookingRow, 'kind' | 'id' | 'startsAt'>): Booking {
+  return { kind, id, startsAt: new Date(startsAt).toISOString() };
+}

@@ -1,0 +1,97 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { SOURCE_CLI, startProcess } from '../testing/process';
+import { startTestServer } from '../testing/server';
+import { createTestStore } from '../testing/store';
+import { addSession, addSlot, HOUR_MS, hoursAhead, inboxOf } from '../testing/timetable';
+
+const BOOKED = ['session booked', 'slot booked'];
+const REMINDED = ['session booked', 'session reminder', 'slot booked', 'slot reminder'];
+
+let store, server, school, teacher, anna;
+
+async function restart(hoursLater) {
+  const now = server.context.now();
+  await server.close();
+  server = await startTestServer({ store });
+  server.clock.set(now + hoursLater * HOUR_MS);
+  await server.runJobs();
+}
+
+async function addClass(size) {
+  const students = await Promise.all(Array.from({ length: size }, () => school.addStudent()));
+  await addSession(server, teacher, 20, size, ...students);
+  for (const student of students) await addSlot(server, await school.addTeacher(), 22, student);
+  return students;
+}
+
+beforeEach(async () => {
+  store = await createTestStore();
+  server = await startTestServer({ store });
+  server.clock.set(Date.now());
+  school = await server.addSchool();
+  teacher = school.teacher;
+  anna = await school.addStudent();
+});
+afterEach(async () => {
+  await server.close();
+  await store.remove();
+});
+
+test('each reminder is sent once across restarts, even if it fell due while the server was down', async () => {
+  await addSession(server, teacher, 30, 5, anna);
+  await addSlot(server, teacher, 32, anna);
+  await restart(1);
+  expect(await inboxOf(server, anna)).toEqual(BOOKED);
+  await restart(10);
+  expect(await inboxOf(server, anna)).toEqual(REMINDED);
+  await restart(1);
+  expect(await inboxOf(server, anna)).toEqual(REMINDED);
+  await restart(24);
+  expect(await inboxOf(server, anna)).toEqual([]);
+});
+
+test('jobs that run at the same moment send each reminder once', async () => {
+  const students = await addClass(10);
+  await Promise.all([server.runJobs(), server.runJobs(), server.runJobs()]);
+  for (const student of students) expect(await inboxOf(server, student)).toEqual(REMINDED);
+});
+
+test('two server processes on one database send each reminder once', async () => {
+  const students = await addClass(10);
+  const processes = await Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
+  try {
+    await expect.poll(() => inboxOf(server, students[0]), { timeout: 20_000 }).toContain('slot reminder');
+  } finally {
+    // Each ends only after the jobs that it began at its start.
+    await Promise.all(processes.map(({ stop }) => stop()));
+  }
+  for (const student of students) expect(await inboxOf(server, student)).toEqual(REMINDED);
+});
+
+test('a cancelled booking gets no reminder, and a moved one gets another for its new time', async () => {
+  const cancelled = await addSession(server, teacher, 20, 5, anna);
+  await server.call(anna, `POST /sessions/${cancelled.id}/cancel`);
+  const { id } = await addSlot(server, teacher, 20, anna);
+  await server.runJobs();
+  const later = hoursAhead(server, 22);
+  await server.call(teacher, `PUT /slots/${id}`, later);
+  await server.runJobs();
+  const inbox = (await server.call(anna, 'GET /notifications')).json();
+  const reminders = inbox.filter(({ event }) => event === 'reminder');
+  expect(reminders.map(({ booking, read }) => [booking.id, read])).toEqual([
+    [id, false],
+    [id, true],
+  ]);
+  expect(reminders[0].booking.startsAt).toBe(later.startsAt);
+  expect((await server.call(anna, 'GET /bookings')).json()).toEqual([{ kind: 'slot', id, startsAt: later.startsAt }]);
+});
+
+test('only the latest news of a booking is unread, until it is dismissed', async () => {
+  const unread = async () => (await server.call(anna, 'GET /notifications')).json().filter(({ read }) => !read);
+  const { id } = await addSlot(server, teacher, 48, anna);
+  await server.call(teacher, `DELETE /slots/${id}`);
+  const news = await unread();
+  expect(news).toMatchObject([{ event: 'cancelledBySchool' }]);
+  await server.call(anna, `POST /notifications/${news[0].id}/read`);
+  expect(await unread()).toEqual([]);
+});

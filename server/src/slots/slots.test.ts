@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { startTestServer } from '../testing/server';
+import { addSession, addSlot, countOutcomes, HOUR_MS, hoursAhead, inboxOf, outcome } from '../testing/timetable';
+
+let server, school, teacher, anna, luca;
+
+const call = async (...args) => outcome(await server.call(...args));
+const read = async (reader, path) => (await server.call(reader, `GET ${path}`)).json();
+
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  server.clock.set('2027-03-20T08:00:00Z');
+  school = await server.addSchool();
+  teacher = school.teacher;
+  anna = await school.addStudent({ displayName: 'Anna' });
+  luca = await school.addStudent();
+});
+
+test('check 9: a lesson 20 hours away stays booked, unless a teacher cancels it', async () => {
+  const { id } = await addSlot(server, teacher, 20, anna);
+  const reply = await server.call(anna, `POST /slots/${id}/cancel`);
+  expect([reply.statusCode, reply.json().message]).toEqual([422, 'Contact your school to cancel']);
+  expect(await read(teacher, '/slots')).toMatchObject([{ state: 'booked', studentId: anna.id, studentName: 'Anna' }]);
+  await call(teacher, `POST /slots/${id}/cancel`);
+  expect(await read(luca, '/slots')).toMatchObject([{ state: 'open', studentId: null }]);
+  expect(await inboxOf(server, anna)).toEqual(['slot booked', 'slot cancelledBySchool']);
+});
+
+test.each([
+  ['an ordinary day', '2027-03-25T10:00:00+01:00', '2027-03-24T10:00:00+01:00'],
+  ['the day the clocks go forward', '2027-03-28T10:00:00+02:00', '2027-03-27T09:00:00+01:00'],
+  ['the day the clocks go back', '2027-10-31T10:00:00+01:00', '2027-10-30T11:00:00+02:00'],
+])('on %s, cancelling ends and the reminder comes 24 real hours ahead', async (_day, startsAt, dayBefore) => {
+  server.clock.set(Date.parse(dayBefore) - 1);
+  const student = await school.addStudent();
+  const slot = (await server.call(await school.addTeacher(), 'POST /slots', { startsAt, durationMin: 60 })).json();
+  expect(slot).toMatchObject({ startsAt: new Date(startsAt).toISOString(), durationMin: 60 });
+  await call(student, `POST /slots/${slot.id}/book`);
+  await server.runJobs();
+  expect(await inboxOf(server, student)).toEqual(['slot booked']);
+
+  server.clock.advance(1);
+  await server.runJobs();
+  expect(await inboxOf(server, student)).toEqual(['slot booked', 'slot reminder']);
+  expect((await server.call(student, `POST /slots/${slot.id}/cancel`)).json().state).toBe('open');
+
+  await call(student, `POST /slots/${slot.id}/book`);
+  server.clock.advance(1);
+  expect(await call(student, `POST /slots/${slot.id}/cancel`)).toBe('422 too_late');
+});
+
+test('one student racing for five slots gets two', async () => {
+  const slots = await Promise.all([48, 50, 52, 54, 56].map((hours) => addSlot(server, teacher, hours)));
+  const race = slots.map(({ id }) => server.call(anna, `POST /slots/${id}/book`));
+  expect(await countOutcomes(race)).toEqual({ '200': 2, '409 lesson_limit': 3 });
+  expect(await read(anna, '/slots?list=upcoming')).toHaveLength(2);
+});
+
+test('20 students racing for one slot give one lesson', async () => {
+  const { id } = await addSlot(server, teacher, 48);
+  const students = await Promise.all(Array.from({ length: 20 }, () => school.addStudent()));
+  const race = students.map((student) => server.call(student, `POST /slots/${id}/book`));
+  expect(await countOutcomes(race)).toEqual({ '200': 1, '409 slot_taken': 19 });
+});
+
+test("a teacher's slots may touch but not overlap, even in a race", async () => {
+  const race = [48, 48.25, 48.5, 48.75].map((hours) => server.call(teacher, 'POST /slots', hoursAhead(server, hours)));
+  expect(await countOutcomes(race)).toEqual({ '200': 1, '409 teacher_busy': 3 });
+  await addSlot(server, teacher, 60);
+  const { id } = await addSlot(server, teacher, 61);
+  expect(await call(teacher, `PUT /slots/${id}`, hoursAhead(server, 60.5))).toBe('409 teacher_busy');
+  expect(await call(teacher, `PUT /slots/${id}`, hoursAhead(server, 61.5))).toBe('200');
+});
+
+test("a student's lessons may not overlap, by booking or by a move", async () => {
+  const colleague = await school.addTeacher();
+  await addSlot(server, teacher, 48, anna);
+  const clashing = await addSlot(server, colleague, 48.5);
+  expect(await call(anna, `POST /slots/${clashing.id}/book`)).toBe('409 student_busy');
+  const { id } = await addSlot(server, colleague, 60, anna);
+  expect(await call(colleague, `PUT /slots/${id}`, hoursAhead(server, 47.5))).toBe('409 student_busy');
+});
+
+test('a lesson that has ended is done, and no longer counts towards the two', async () => {
+  const first = await addSlot(server, teacher, 1, anna);
+  const missed = await addSlot(server, teacher, 2);
+  await addSlot(server, teacher, 48, anna);
+  const third = await addSlot(server, teacher, 50);
+  server.clock.advance(2 * HOUR_MS);
+  expect(await read(anna, '/slots?list=past')).toMatchObject([{ id: first.id, state: 'done' }]);
+  expect(await read(anna, '/slots?list=open')).toMatchObject([{ id: third.id }]);
+  expect(await call(anna, `POST /slots/${missed.id}/book`)).toBe('422 already_started');
+  expect(await call(anna, `POST /slots/${third.id}/book`)).toBe('200');
+});
+
+test('a removed slot shows as cancelled to its student only, and frees its time', async () => {
+  const { id } = await addSlot(server, teacher, 48, anna);
+  await call(teacher, `DELETE /slots/${id}`);
+  expect(await read(anna, '/slots?list=upcoming')).toMatchObject([{ id, state: 'cancelled' }]);
+  expect([await read(luca, '/slots'), await read(teacher, '/slots'), await read(anna, '/bookings')]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+  expect(await call(anna, `POST /slots/${id}/cancel`)).toBe('404 not_found');
+  expect(await call(luca, `POST /slots/${id}/book`)).toBe('409 slot_taken');
+  expect((await addSlot(server, teacher, 48, anna)).state).toBe('booked');
+});
+
+test("another school's student can neither see nor book a slot", async () => {
+  const { id } = await addSlot(server, teacher, 48);
+  const stranger = await (await server.addSchool()).addStudent();
+  expect(await read(stranger, '/slots')).toEqual([]);
+  expect(await call(stranger, `POST /slots/${id}/book`)).toBe('404 not_found');
+});
+
+test('a slot or its booking sent twice is made once', async () => {
+  const slot = { id: randomUUID(), ...hoursAhead(server, 48) };
+  const twice = (...args) => countOutcomes([server.call(...args), server.call(...args)]);
+  expect(await twice(teacher, 'POST /slots', slot)).toEqual({ '200': 2 });
+  expect(await twice(anna, `POST /slots/${slot.id}/book`)).toEqual({ '200': 2 });
+  expect(await inboxOf(server, anna)).toEqual(['slot booked']);
+});
+
+test('a removed student holds no lesson or seat, even one booked at that moment', async () => {
+  await addSlot(server, teacher, 20, anna);
+  await addSession(server, teacher, 20, 1, anna);
+  const slot = await addSlot(server, teacher, 48);
+  const session = await addSession(server, teacher, 48, 1);
+  const outcomes = await Promise.all([
+    call(teacher, `DELETE /students/${anna.id}`),
+    call(anna, `POST /slots/${slot.id}/book`),
+    call(anna, `POST /sessions/${session.id}/book`),
+    server.runJobs(),
+  ]);
+  expect(outcomes).not.toContain('500 server_error');
+  expect(await read(teacher, '/slots')).toMatchObject([{ state: 'open' }, { state: 'open' }]);
+  expect(await read(teacher, '/sessions')).toMatchObject([{ seatsLeft: 1 }, { seatsLeft: 1 }]);
+});
