@@ -1,4 +1,33 @@
+import fastifyStatic from '@fastify/static';
+import type { ExamVideo, VideoTicket } from '@quiz/core/video/video';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { notFound, unauthorized } from '../http/failure';
+import { allow } from '../http/guards';
+import { findVideo, VIDEO_KEY_PREFIX } from './store';
+import { issueTicket, isValidTicket } from './tickets';
 
-export function videoRoutes(_app: FastifyInstance, _context: Context): void {}
+interface Streaming {
+  Params: { name: string };
+  Querystring: { ticket?: unknown };
+}
+
+export async function videoRoutes(app: FastifyInstance, { db, settings, now }: Context): Promise<void> {
+  await app.register(fastifyStatic, { root: settings.mediaDir, serve: false, cacheControl: false });
+
+  app.get('/video', allow('signedIn'), async (): Promise<ExamVideo> => ({ key: (await findVideo(db))?.key ?? null }));
+
+  app.get('/video/ticket', allow('signedIn'), async (): Promise<VideoTicket> => {
+    const video = await findVideo(db);
+    if (!video) throw notFound('video');
+    return { path: `/media/${video.key}?ticket=${issueTicket(video, now())}` };
+  });
+
+  // The video's part of /media, which takes a ticket in place of a token.
+  app.get<Streaming>(`/media/${VIDEO_KEY_PREFIX}:name`, allow('anyone'), async ({ caller, params, query }, reply) => {
+    const video = await findVideo(db);
+    if (!caller && !(video && isValidTicket(video, String(query.ticket), now()))) throw unauthorized();
+    if (video?.key !== VIDEO_KEY_PREFIX + params.name) throw notFound('file');
+    return reply.sendFile(video.key);
+  });
+}

@@ -1,3 +1,8 @@
 import type { Kysely } from 'kysely';
+import { createPublishedTable } from '../publishedTable';
 
-export async function up(_db: Kysely<unknown>): Promise<void> {}
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await createPublishedTable(db, 'slideDecks')
+    .addColumn('slides', 'text', (column) => column.notNull())
+    .execute();
+}
