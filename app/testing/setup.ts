@@ -60,3 +60,4 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => mockPhone.netListeners.delete(listener);
   },
 }));
+jest.mock('expo-notifications', () => require('./fakes/notifications').expoNotifications);

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Page } from '../../components/page/Page';
 import { useUser } from '../../context/DeskContext';
 import { useTranslation } from '../../hooks/useTranslation';
+import { LazySchoolAlerts } from './LazySchoolAlerts';
 import { SchoolTiles } from './SchoolTiles';
 
 export function SchoolScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function SchoolScreen(): ReactNode {
       <AppText kind="section" level={2}>
         {schoolName}
       </AppText>
+      <LazySchoolAlerts />
       <SchoolTiles routes={['ExamSheet', 'Lessons', 'TheorySessions', 'DrivingLessons', 'Slides', 'Video']} />
     </Page>
   );

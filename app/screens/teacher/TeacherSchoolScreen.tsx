@@ -5,6 +5,7 @@ import { Page } from '../../components/page/Page';
 import { useUser } from '../../context/DeskContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SchoolTiles } from '../school/SchoolTiles';
+import { InviteCodeCard } from './InviteCodeCard';
 
 export function TeacherSchoolScreen(): ReactNode {
   const t = useTranslation();
@@ -16,6 +17,7 @@ export function TeacherSchoolScreen(): ReactNode {
       </AppText>
       <BankNotice />
       <SchoolTiles routes={['CardList', 'Lessons', 'Slides', 'SessionList', 'SlotList']} />
+      <InviteCodeCard />
     </Page>
   );
 }

@@ -31,12 +31,5 @@ export const sessionSchema = slotSchema.shape({
   capacity: number().required().integer().min(CAPACITY.min).max(CAPACITY.max),
 });
 
-const limit = string().matches(/^[1-9]\d{0,5}$/, '${path} must be a whole number from 1 to 999999');
-
-export const sessionQuerySchema = object({ list: string().oneOf(['upcoming', 'past'] as const), limit });
-export const slotQuerySchema = object({ list: string().oneOf(['upcoming', 'past', 'open'] as const), limit });
-
 export type SlotRequest = InferType<typeof slotSchema>;
 export type SessionRequest = InferType<typeof sessionSchema>;
-export type SlotQuery = InferType<typeof slotQuerySchema>;
-export type SessionQuery = InferType<typeof sessionQuerySchema>;

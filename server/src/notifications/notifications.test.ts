@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { changeTimetable } from '../bookings/timetable';
 import { SOURCE_CLI, startProcess } from '../testing/process';
 import { startTestServer } from '../testing/server';
 import { createTestStore } from '../testing/store';
@@ -58,7 +59,9 @@ test('jobs that run at the same moment send each reminder once', async () => {
 
 test('two server processes on one database send each reminder once', async () => {
   const students = await addClass(10);
-  const processes = await Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
+  const serve = () => Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
+  // On PostgreSQL both first jobs queue behind this lock, and so meet however far apart the processes start.
+  const processes = await (store.settings.databaseUrl ? changeTimetable(server.context, school.id, serve) : serve());
   try {
     await expect.poll(() => inboxOf(server, students[0]), { timeout: 20_000 }).toContain('slot reminder');
   } finally {

@@ -1,6 +1,5 @@
 import type { User } from '@quiz/core/accounts/user';
 import type { TheorySession } from '@quiz/core/bookings/records';
-import type { SessionQuery } from '@quiz/core/bookings/schemas';
 import type { SelectQueryBuilder } from 'kysely';
 import { toTimed } from '../bookings/span';
 import type { Database, Tables } from '../database/tables';
@@ -8,6 +7,14 @@ import { notFound } from '../http/failure';
 
 export type SessionRow = Tables['sessions'];
 type SessionSelection = SelectQueryBuilder<Tables, 'sessions', SessionRow>;
+
+export const SESSION_LISTS = ['upcoming', 'past'] as const;
+
+interface SessionQuery {
+  /** Left out, every session. */
+  list?: (typeof SESSION_LISTS)[number];
+  limit: number;
+}
 
 export function sessionsOf(db: Database, schoolId: string): SessionSelection {
   return db.selectFrom('sessions').selectAll().where('schoolId', '=', schoolId);
@@ -62,7 +69,6 @@ export async function listSessions(
   const direction = past ? 'desc' : 'asc';
   let selection = sessionsOf(db, reader.schoolId).orderBy('startsAt', direction).orderBy('id', direction);
   if (query.list) selection = selection.where('endsAt', past ? '<=' : '>', now);
-  if (query.limit) selection = selection.limit(Number(query.limit));
-  const sessions = await describe(db, reader, selection);
+  const sessions = await describe(db, reader, selection.limit(query.limit));
   return past ? sessions.reverse() : sessions;
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { sessionQuerySchema, sessionSchema } from '@quiz/core/bookings/schemas';
+import { sessionSchema } from '@quiz/core/bookings/schemas';
 import type { FastifyInstance } from 'fastify';
 import { changeAndRead, type RecordPath } from '../bookings/requests';
 import { changeTimetable } from '../bookings/timetable';
 import type { Context } from '../context';
 import { allow, callerOf } from '../http/guards';
+import { limitOf } from '../http/listLimit';
 import { validate } from '../http/validate';
 import { bookSeat, cancelSeat, createSession, editSession, removeSession } from './changes';
-import { listSessions, readSession } from './read';
+import { listSessions, readSession, SESSION_LISTS } from './read';
 
 interface SeatPath {
   Params: { id: string; studentId: string };
@@ -16,9 +17,11 @@ interface SeatPath {
 export function sessionRoutes(app: FastifyInstance, context: Context): void {
   const change = changeAndRead(context, readSession);
 
-  app.get('/sessions', allow('signedIn'), async (request) =>
-    listSessions(context.db, callerOf(request), validate(sessionQuerySchema, request.query), context.now()),
-  );
+  for (const list of [undefined, ...SESSION_LISTS]) {
+    app.get(list ? `/sessions/${list}` : '/sessions', allow('signedIn'), async (request) =>
+      listSessions(context.db, callerOf(request), { list, limit: limitOf(request) }, context.now()),
+    );
+  }
 
   app.get<RecordPath>('/sessions/:id', allow('signedIn'), async (request) =>
     readSession(context.db, callerOf(request), request.params.id),

@@ -88,10 +88,10 @@ test('lists run outwards from now, and a limit counts sessions, not seats', asyn
   const ids = [];
   for (const hours of [1, 2, 4, 5, 6]) ids.push((await addSession(server, teacher, hours, 5, anna, luca)).id);
   server.clock.advance(4.5 * HOUR_MS);
-  const list = async (query) => (await read(anna, `/sessions?${query}`)).map(({ id }) => ids.indexOf(id));
-  expect(await list('list=upcoming&limit=2')).toEqual([2, 3]);
-  expect(await list('list=past')).toEqual([1, 0]);
-  expect(await list('list=past&limit=1')).toEqual([1]);
+  const list = async (query) => (await read(anna, `/sessions/${query}`)).map(({ id }) => ids.indexOf(id));
+  expect(await list('upcoming?limit=2')).toEqual([2, 3]);
+  expect(await list('past')).toEqual([1, 0]);
+  expect(await list('past?limit=1')).toEqual([1]);
   expect(await call(anna, 'GET /sessions?limit=-1')).toBe('400 invalid_request');
 });
 

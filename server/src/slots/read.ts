@@ -1,6 +1,5 @@
 import type { User } from '@quiz/core/accounts/user';
 import type { DrivingSlot } from '@quiz/core/bookings/records';
-import type { SlotQuery } from '@quiz/core/bookings/schemas';
 import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { toTimed } from '../bookings/span';
 import type { Database, Tables } from '../database/tables';
@@ -9,6 +8,14 @@ import { notFound } from '../http/failure';
 export type SlotRow = Tables['slots'];
 type NamedSlotRow = SlotRow & { teacherName: string | null; studentName: string | null };
 type Condition = Expression<SqlBool>;
+
+export const SLOT_LISTS = ['upcoming', 'past', 'open'] as const;
+
+interface SlotQuery {
+  /** Left out, every slot that the reader may see. */
+  list?: (typeof SLOT_LISTS)[number];
+  limit: number;
+}
 
 const slot = expressionBuilder<Tables, 'slots'>();
 
@@ -57,7 +64,7 @@ export async function listSlots(db: Database, reader: User, query: SlotQuery, no
     .where(isInList(query.list, reader, now))
     .orderBy('startsAt', query.list === 'past' ? 'desc' : 'asc')
     .orderBy('id')
-    .$if(query.limit !== undefined, (selection) => selection.limit(Number(query.limit)))
+    .limit(query.limit)
     .execute();
   return rows.map((row) => toSlot(row, now));
 }

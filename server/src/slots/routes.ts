@@ -1,22 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { slotQuerySchema, slotSchema } from '@quiz/core/bookings/schemas';
+import { slotSchema } from '@quiz/core/bookings/schemas';
 import type { FastifyInstance } from 'fastify';
 import { onStudentRemoval } from '../accounts/removal';
 import { changeAndRead, type RecordPath } from '../bookings/requests';
 import { changeTimetable } from '../bookings/timetable';
 import type { Context } from '../context';
 import { allow, callerOf } from '../http/guards';
+import { limitOf } from '../http/listLimit';
 import { validate } from '../http/validate';
 import { bookSlot, cancelLesson, createSlot, editSlot, removeSlot, reopenLessonsOf } from './changes';
-import { listSlots, readSlot } from './read';
+import { listSlots, readSlot, SLOT_LISTS } from './read';
 
 export function slotRoutes(app: FastifyInstance, context: Context): void {
   const change = changeAndRead(context, readSlot);
   onStudentRemoval(context, reopenLessonsOf);
 
-  app.get('/slots', allow('signedIn'), async (request) =>
-    listSlots(context.db, callerOf(request), validate(slotQuerySchema, request.query), context.now()),
-  );
+  for (const list of [undefined, ...SLOT_LISTS]) {
+    app.get(list ? `/slots/${list}` : '/slots', allow('signedIn'), async (request) =>
+      listSlots(context.db, callerOf(request), { list, limit: limitOf(request) }, context.now()),
+    );
+  }
 
   app.get<RecordPath>('/slots/:id', allow('signedIn'), async (request) =>
     readSlot(context.db, callerOf(request), request.params.id, context.now()),

@@ -55,7 +55,7 @@ test('one student racing for five slots gets two', async () => {
   const slots = await Promise.all([48, 50, 52, 54, 56].map((hours) => addSlot(server, teacher, hours)));
   const race = slots.map(({ id }) => server.call(anna, `POST /slots/${id}/book`));
   expect(await countOutcomes(race)).toEqual({ '200': 2, '409 lesson_limit': 3 });
-  expect(await read(anna, '/slots?list=upcoming')).toHaveLength(2);
+  expect(await read(anna, '/slots/upcoming')).toHaveLength(2);
 });
 
 test('20 students racing for one slot give one lesson', async () => {
@@ -89,8 +89,8 @@ test('a lesson that has ended is done, and no longer counts towards the two', as
   await addSlot(server, teacher, 48, anna);
   const third = await addSlot(server, teacher, 50);
   server.clock.advance(2 * HOUR_MS);
-  expect(await read(anna, '/slots?list=past')).toMatchObject([{ id: first.id, state: 'done' }]);
-  expect(await read(anna, '/slots?list=open')).toMatchObject([{ id: third.id }]);
+  expect(await read(anna, '/slots/past')).toMatchObject([{ id: first.id, state: 'done' }]);
+  expect(await read(anna, '/slots/open')).toMatchObject([{ id: third.id }]);
   expect(await call(anna, `POST /slots/${missed.id}/book`)).toBe('422 already_started');
   expect(await call(anna, `POST /slots/${third.id}/book`)).toBe('200');
 });
@@ -98,7 +98,7 @@ test('a lesson that has ended is done, and no longer counts towards the two', as
 test('a removed slot shows as cancelled to its student only, and frees its time', async () => {
   const { id } = await addSlot(server, teacher, 48, anna);
   await call(teacher, `DELETE /slots/${id}`);
-  expect(await read(anna, '/slots?list=upcoming')).toMatchObject([{ id, state: 'cancelled' }]);
+  expect(await read(anna, '/slots/upcoming')).toMatchObject([{ id, state: 'cancelled' }]);
   expect([await read(luca, '/slots'), await read(teacher, '/slots'), await read(anna, '/bookings')]).toEqual([
     [],
     [],

@@ -21,7 +21,7 @@ function onBookedSession(route: string, statuses: AccessRow['statuses']): Access
 }
 
 export const sessionAccess: AccessRow[] = [
-  onBookedSession('GET /sessions', [401, 200, 200, 200, 200]),
+  ...['', '/upcoming', '/past'].map((list) => onBookedSession(`GET /sessions${list}`, [401, 200, 200, 200, 200])),
   onBookedSession('GET /sessions/:id', [401, 200, 200, 200, 404]),
   onBookedSession('POST /sessions', [401, 403, 403, 200, 404]),
   onBookedSession('PUT /sessions/:id', [401, 403, 403, 200, 404]),

@@ -15,7 +15,7 @@ function onBookedSlot(route: string, statuses: AccessRow['statuses']): AccessRow
 }
 
 export const slotAccess: AccessRow[] = [
-  onBookedSlot('GET /slots', [401, 200, 200, 200, 200]),
+  ...['', '/upcoming', '/past', '/open'].map((list) => onBookedSlot(`GET /slots${list}`, [401, 200, 200, 200, 200])),
   onBookedSlot('GET /slots/:id', [401, 200, 404, 200, 404]),
   onBookedSlot('POST /slots', [401, 403, 403, 200, 404]),
   onBookedSlot('PUT /slots/:id', [401, 403, 403, 200, 404]),

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { useUser } from '../context/DeskContext';
+import { useTranslation } from './useTranslation';
+
+type Describe = (instant: number | string) => string;
+
+const DAY: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' };
+const TIME: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit' };
+
+export interface SchoolTime {
+  day: Describe;
+  time: Describe;
+  dayAndTime: Describe;
+}
+
+/** Instants in words, by the school's clock wherever the device is. */
+export function useSchoolTime(): SchoolTime {
+  const t = useTranslation();
+  const { timeZone } = useUser();
+  return useMemo(() => {
+    const day: Describe = (instant) => t.dateTime(instant, { ...DAY, timeZone });
+    const time: Describe = (instant) => t.dateTime(instant, { ...TIME, timeZone });
+    return { day, time, dayAndTime: (instant) => `${day(instant)}, ${time(instant)}` };
+  }, [t, timeZone]);
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { TheorySession } from '@quiz/core/bookings/records';
+import { useTranslation } from '../../hooks/useTranslation';
+import { TimeRow } from './TimeRow';
+import { TimetablePage } from './TimetablePage';
+
+export function SessionListScreen(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TimetablePage<TheorySession>
+      kind="session"
+      onAdd={() => navigation.navigate('NewSession')}
+      renderItem={(session) => (
+        <TimeRow
+          of={session}
+          icon="people-outline"
+          note={t('timetable.seatsBooked', { booked: session.bookedBy.length, capacity: session.capacity })}
+          onPress={() => navigation.navigate('EditSession', { id: session.id })}
+        />
+      )}
+    />
+  );
+}

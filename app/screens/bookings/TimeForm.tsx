@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { CAPACITY, DURATION_MIN, YEARS_AHEAD } from '@quiz/core/bookings/schemas';
+import {
+  SKIPPED_TIME,
+  timeFormSchema,
+  toFormValues,
+  toRequest,
+  type Published,
+  type TimeFormValues,
+} from '@quiz/core/bookings/timeForm';
+import { wallTimeOf } from '@quiz/core/bookings/wallTime';
+import type { Booking } from '@quiz/core/notifications/notices';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
+import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormField } from '../../components/form/FormField';
+import { useDesk, useUser } from '../../context/DeskContext';
+import { useActionForm } from '../../hooks/useActionForm';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useLeavingAction } from './useLeavingAction';
+
+interface Props {
+  kind: Booking['kind'];
+  /** Left out, the form makes a new record. */
+  record?: Published;
+  offline: boolean;
+}
+
+/** When a session or slot takes place, and a session's seats. */
+export function TimeForm({ kind, record, offline }: Props): ReactNode {
+  const t = useTranslation();
+  const { device } = useDesk();
+  const { timeZone } = useUser();
+  const [newId] = useState(device.newId);
+  const save = useLeavingAction((api, values: TimeFormValues) => {
+    const request = toRequest(values, timeZone, record);
+    return record
+      ? api.call('PUT', `/${kind}s/${record.id}`, request)
+      : api.call('POST', `/${kind}s`, { ...request, id: newId });
+  });
+  const { control, submit } = useActionForm(
+    timeFormSchema(kind, timeZone, device.now),
+    toFormValues(kind, timeZone, device.now(), record),
+    save,
+  );
+  return (
+    <>
+      <Controller
+        control={control}
+        name="date"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <DateTimeField
+            mode="date"
+            label={t('timetable.date')}
+            min={wallTimeOf(device.now(), timeZone).date}
+            error={error && t('timetable.dateRule', { years: YEARS_AHEAD })}
+            {...{ value, onChange }}
+          />
+        )}
+        rules={{ deps: 'time' }}
+      />
+      <Controller
+        control={control}
+        name="time"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <DateTimeField
+            mode="time"
+            label={t('timetable.time')}
+            error={error && t(error.type === SKIPPED_TIME ? 'timetable.skippedTime' : 'timetable.timeRule')}
+            {...{ value, onChange }}
+          />
+        )}
+      />
+      <AppText kind="note">{t('timetable.zone', { timeZone })}</AppText>
+      <FormField
+        control={control}
+        name="durationMin"
+        icon="hourglass-outline"
+        inputMode="numeric"
+        label={t('timetable.duration')}
+        rule={t('timetable.numberRule', DURATION_MIN)}
+      />
+      {kind === 'session' ? (
+        <FormField
+          control={control}
+          name="capacity"
+          icon="people-outline"
+          inputMode="numeric"
+          label={t('timetable.capacity')}
+          rule={t('timetable.numberRule', CAPACITY)}
+        />
+      ) : null}
+      <FailureNotice failure={save.failure} />
+      <Button label={t('common.save')} busy={save.busy} disabled={offline} onPress={submit} />
+    </>
+  );
+}

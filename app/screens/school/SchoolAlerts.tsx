@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import type { BookingEvent } from '@quiz/core/notifications/notices';
+import { FailureNotice } from '../../components/FailureNotice';
+import { Notice } from '../../components/Notice';
+import { useBookingAlerts, type BookingAlerts } from '../../hooks/useBookingAlerts';
+import { useServerAction } from '../../hooks/useServerAction';
+import { useTranslation } from '../../hooks/useTranslation';
+import { SheetNotice } from '../sheet/SheetNotice';
+
+/** More would push the tiles out of view. Closing one brings up the next. */
+const NEWS_AT_ONCE = 2;
+
+function isSchoolsDoing(event: BookingEvent): boolean {
+  return event === 'moved' || event === 'cancelledBySchool';
+}
+
+function News({ notice, offline }: { notice: BookingAlerts['news'][number]; offline: boolean }): ReactNode {
+  const t = useTranslation();
+  const { id, event, message } = notice;
+  const close = useServerAction((api) => api.call('POST', `/notifications/${id}/read`));
+  return (
+    <>
+      <Notice
+        tone={isSchoolsDoing(event) ? 'warning' : 'primary'}
+        icon="notifications-outline"
+        title={message.title}
+        detail={message.body}
+        action={offline ? undefined : { label: t('common.close'), busy: close.busy, onPress: () => void close.run() }}
+      />
+      <FailureNotice failure={close.failure} />
+    </>
+  );
+}
+
+/** What a student should see without looking for it. While it is mounted, the device's reminders follow the bookings. */
+export function SchoolAlerts(): ReactNode {
+  const { news, dueSoon, offline } = useBookingAlerts();
+  const bySchool = news.filter(({ event }) => isSchoolsDoing(event));
+  // A reminder says all that the news of the student's own booking would.
+  const own = news.filter(
+    ({ event, booking }) => !isSchoolsDoing(event) && !dueSoon.some(({ id }) => id === booking.id),
+  );
+  return (
+    <>
+      <SheetNotice />
+      {dueSoon.map(({ id, message }) => (
+        <Notice key={id} tone="success" icon="alarm-outline" title={message.title} detail={message.body} />
+      ))}
+      {[...bySchool, ...own].slice(0, NEWS_AT_ONCE).map((notice) => (
+        <News key={notice.id} notice={notice} offline={offline} />
+      ))}
+    </>
+  );
+}

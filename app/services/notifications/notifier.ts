@@ -1,0 +1,59 @@
+import type { Desk } from '../Desk';
+import { readJson, writeJson } from '../device/json';
+import { gateway } from './gateway';
+import type { Message } from './types';
+
+/** What the device should be showing and holding for the signed-in student. */
+export interface NotificationPlan {
+  channelName: string;
+  news: { id: string; message: Message }[];
+  reminders: { at: number; message: Message }[];
+}
+
+interface Remembered {
+  asked: boolean;
+  /** The news that this device has dealt with. */
+  announced: string[];
+}
+
+let queue: Promise<unknown> = Promise.resolve();
+/** The reminders that the device holds, as JSON; null while that is not known. */
+let scheduled: string | null = null;
+
+/** One at a time, so that a sign-out clears what was being scheduled. After a fault the notices in the app remain. */
+function inTurn(work: () => Promise<void>): void {
+  queue = queue.then(work).catch(() => undefined);
+}
+
+async function schedule(reminders: NotificationPlan['reminders']): Promise<void> {
+  const wanted = JSON.stringify(reminders);
+  if (wanted === scheduled) return;
+  scheduled = null;
+  await gateway.cancelReminders();
+  for (const { message, at } of reminders) await gateway.scheduleReminder(message, at);
+  scheduled = wanted;
+}
+
+/** Permission is asked for once, when there is first something to tell. */
+export function followPlan({ device, prefix }: Desk, { channelName, news, reminders }: NotificationPlan): void {
+  inTurn(async () => {
+    const key = `${prefix}notifications`;
+    const before = (await readJson<Remembered>(device.rows, key)) ?? { asked: false, announced: [] };
+    const mayAsk = !before.asked && news.length + reminders.length > 0;
+    const allowed = await gateway.register(channelName, mayAsk);
+    await schedule(allowed ? reminders.filter(({ at }) => at > device.now()) : []);
+
+    const fresh = news.filter(({ id }) => !before.announced.includes(id));
+    if (fresh.length === 0 && !mayAsk) return;
+    await writeJson(device.rows, key, { asked: true, announced: news.map(({ id }) => id) } satisfies Remembered);
+    if (allowed) for (const { message } of fresh) await gateway.show(message);
+  });
+}
+
+/** For whenever nobody is signed in, however that came about. */
+export function clearNotifications(): void {
+  inTurn(async () => {
+    await schedule([]);
+    await gateway.dismissShown();
+  });
+}
