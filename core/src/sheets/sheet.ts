@@ -36,17 +36,41 @@ export interface SheetSummary extends Omit<SheetEntry, 'wrong'> {
   /** 1 as first recorded; each correction or withdrawal adds one. */
   version: number;
   withdrawn: boolean;
+  /** Who saved this version, and when. */
+  authorName: string;
+  savedAt: string;
 }
 
 export interface Sheet extends SheetSummary {
   wrong: WrongRow[];
-  /** Who saved this version, and when. */
-  authorName: string;
-  savedAt: string;
 }
 
 export function isSameEntry(a: SheetEntry, b: SheetEntry): boolean {
   const contentOf = ({ studentId, category, date, passed, errors, wrong }: SheetEntry): string =>
     JSON.stringify([studentId, category, date, passed, errors, wrong.map((row) => [row.questionId, row.given])]);
   return contentOf(a) === contentOf(b);
+}
+
+/** The sheet that already holds this student's exam of that category and day, if it is another one. */
+export function findRival(entry: SheetEntry, sheets: readonly SheetSummary[]): SheetSummary | undefined {
+  return sheets.find(
+    ({ id, studentId, category, date, withdrawn }) =>
+      id !== entry.id &&
+      !withdrawn &&
+      studentId === entry.studentId &&
+      category === entry.category &&
+      date === entry.date,
+  );
+}
+
+export type RowFault = 'unknown_question' | 'other_category' | 'given_is_correct';
+
+export function faultOfRow(
+  { given }: WrongAnswer,
+  question: Pick<Question, 'categories' | 'correct'> | undefined,
+  category: Category,
+): RowFault | null {
+  if (!question) return 'unknown_question';
+  if (!question.categories.includes(category)) return 'other_category';
+  return given === question.correct ? 'given_is_correct' : null;
 }

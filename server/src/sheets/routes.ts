@@ -1,4 +1,47 @@
-import type { FastifyInstance } from 'fastify';
+import { dayIn } from '@quiz/core/sheets/day';
+import { correctionSchema, newSheetSchema, withdrawalSchema, type SheetContext } from '@quiz/core/sheets/schemas';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { notFound } from '../http/failure';
+import { allow, callerOf } from '../http/guards';
+import { limitOf } from '../http/listLimit';
+import { validate } from '../http/validate';
+import { listSheets, listSummaries, readVersions } from './read';
+import { correctSheet, recordSheet, withdrawSheet } from './write';
 
-export function sheetRoutes(_app: FastifyInstance, _context: Context): void {}
+interface SheetPath {
+  Params: { id: string };
+}
+
+/** Many times a full sheet, and too little for a list of rows that would be slow to check. */
+const SHEET_BODY = { ...allow('teacher'), bodyLimit: 16_384 };
+
+export function sheetRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+  const atSchool = (request: FastifyRequest): SheetContext => ({
+    today: dayIn(callerOf(request).timeZone, context.now()),
+  });
+
+  app.get('/sheets', allow('signedIn'), (request) => listSheets(db, callerOf(request), limitOf(request)));
+
+  app.get('/sheets/summaries', allow('teacher'), (request) => listSummaries(db, callerOf(request), limitOf(request)));
+
+  app.get<SheetPath>('/sheets/:id/versions', allow('teacher'), async (request) => {
+    const versions = await readVersions(db, callerOf(request), request.params.id);
+    if (versions.length === 0) throw notFound('sheet');
+    return versions;
+  });
+
+  app.post('/sheets', SHEET_BODY, (request) =>
+    recordSheet(context, callerOf(request), validate(newSheetSchema, request.body, atSchool(request))),
+  );
+
+  app.put<SheetPath>('/sheets/:id', SHEET_BODY, (request) => {
+    const correction = validate(correctionSchema, request.body, atSchool(request));
+    return correctSheet(context, callerOf(request), request.params.id, correction);
+  });
+
+  app.post<SheetPath>('/sheets/:id/withdraw', allow('teacher'), (request) =>
+    withdrawSheet(context, callerOf(request), request.params.id, validate(withdrawalSchema, request.body).version),
+  );
+}

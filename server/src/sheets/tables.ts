@@ -1,1 +1,24 @@
-export interface SheetTables {}
+import type { Category } from '@quiz/core/accounts/user';
+
+/** One version of a sheet. Only `latest` is ever changed. */
+export interface SheetRow {
+  id: string;
+  version: number;
+  latest: number;
+  withdrawn: number;
+  schoolId: string;
+  studentId: string;
+  category: Category;
+  date: string;
+  passed: number;
+  errors: number;
+  /** A name and no reference, so that the history outlives a teacher's account. */
+  authorName: string;
+  savedAt: number;
+  /** `WrongRow[]` as JSON. */
+  wrong: string;
+}
+
+export interface SheetTables {
+  sheets: SheetRow;
+}

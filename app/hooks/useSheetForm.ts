@@ -1,0 +1,70 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, type Resolver } from 'react-hook-form';
+import type { StudentSummary } from '@quiz/core/accounts/replies';
+import { dayIn } from '@quiz/core/sheets/day';
+import { entryOf, rowsOfDraft, type SheetDraft, type ShownRow } from '@quiz/core/sheets/draft';
+import { newSheetSchema, type SheetContext } from '@quiz/core/sheets/schemas';
+import { faultOfRow, findRival, type SheetEntry, type SheetSummary } from '@quiz/core/sheets/sheet';
+import { useDesk, useEdition, useUser } from '../context/DeskContext';
+import { draftsOf } from '../services/sheets/SheetDrafts';
+import { useSheetSummaries, useStudents } from './useSchoolLists';
+import type { ServerData } from './useServerData';
+
+export interface SheetForm {
+  /** What would be saved now. */
+  entry: SheetEntry;
+  rows: ShownRow[];
+  change(change: (entry: SheetEntry) => SheetEntry): void;
+  today: string;
+  students: readonly StudentSummary[];
+  student: StudentSummary | undefined;
+  sheets: ServerData<SheetSummary[]>;
+  /** Another sheet that holds the same exam. */
+  rival: SheetSummary | undefined;
+  /** The sheet as it stands on the server, if it has changed since the draft began. */
+  newer: SheetSummary | undefined;
+  /** Whether a field breaks its rule. Nothing does before the first `check`. */
+  isFaulty(field: keyof SheetEntry): boolean;
+  /** Says whether the sheet may be saved. */
+  check(): Promise<boolean>;
+}
+
+/** The draft on the device holds the values, since three pages work on them and they must outlive all three. */
+export function useSheetForm(draft: SheetDraft): SheetForm {
+  const desk = useDesk();
+  const { questions } = useEdition();
+  const { timeZone } = useUser();
+  const students = useStudents().data;
+  const sheets = useSheetSummaries();
+  const { rows, entry, today } = useMemo(() => {
+    const rows = rowsOfDraft(draft, questions);
+    return { rows, entry: entryOf({ ...draft.entry, wrong: rows }), today: dayIn(timeZone, desk.device.now()) };
+  }, [draft, questions, timeZone, desk]);
+  const { trigger, formState } = useForm<SheetEntry, SheetContext>({
+    resolver: yupResolver(newSheetSchema) as unknown as Resolver<SheetEntry, SheetContext>,
+    context: { today },
+    values: entry,
+    resetOptions: { keepErrors: true },
+  });
+  const { errors } = formState;
+  const [checked, setChecked] = useState(false);
+  useEffect(() => {
+    if (checked) void trigger();
+  }, [checked, entry, trigger]);
+
+  const rival = findRival(entry, sheets.data ?? []);
+  const stored = sheets.data?.find(({ id }) => id === entry.id);
+  return {
+    ...{ entry, rows, today, sheets, rival },
+    change: (change) => draftsOf(desk).change(draft.id, change),
+    students: students ?? [],
+    student: students?.find(({ id }) => id === entry.studentId),
+    newer: stored && stored.version > (draft.original?.version ?? 1) ? stored : undefined,
+    isFaulty: (field) => field in errors,
+    async check() {
+      setChecked(true);
+      return (await trigger()) && !rival && !rows.some((row) => faultOfRow(row, row.question, entry.category));
+    },
+  };
+}

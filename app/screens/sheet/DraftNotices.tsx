@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { holdsWork } from '@quiz/core/sheets/draft';
+import { Notice } from '../../components/Notice';
+import { useDesk } from '../../context/DeskContext';
+import { useStudents } from '../../hooks/useSchoolLists';
+import { useStoreInView } from '../../hooks/useStoreInView';
+import { useTranslation } from '../../hooks/useTranslation';
+import { draftsOf } from '../../services/sheets/SheetDrafts';
+
+/** The way back to each unfinished sheet. */
+export function DraftNotices(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const drafts = useStoreInView(draftsOf(useDesk()).store, (state) => state.drafts);
+  const students = useStudents().data;
+  return drafts?.filter(holdsWork).map(({ id, entry, original }) => {
+    const name = students?.find((student) => student.id === entry.studentId)?.displayName;
+    return (
+      <Notice
+        key={id}
+        tone="warning"
+        icon="create-outline"
+        title={t(original ? 'draft.correction' : 'draft.sheet')}
+        detail={[name, t('common.errors', { count: entry.errors })].filter(Boolean).join(' · ')}
+        action={{ label: t('draft.continue'), onPress: () => navigation.navigate('SheetForm', { draftId: id }) }}
+      />
+    );
+  });
+}

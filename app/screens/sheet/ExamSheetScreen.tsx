@@ -1,0 +1,108 @@
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { chooseWording } from '@quiz/core/bank/wording';
+import { drawPractice } from '@quiz/core/sheets/practice';
+import type { Sheet, WrongRow } from '@quiz/core/sheets/sheet';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { OpenQuizChoice } from '../../components/OpenQuizChoice';
+import { Page } from '../../components/page/Page';
+import { WrongQuestionCard } from '../../components/question/WrongQuestionCard';
+import { Section } from '../../components/Section';
+import { ServerDataState } from '../../components/ServerDataState';
+import { useEdition } from '../../context/DeskContext';
+import { useCardStarter } from '../../hooks/useCardStarter';
+import { useOwnSheets } from '../../hooks/useOwnSheets';
+import { useQuizLanguage } from '../../hooks/useQuizLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useRouteParams } from '../../navigation/useRouteParams';
+import { SheetCard } from './SheetCard';
+import { SheetListRow } from './SheetListRow';
+
+export function ExamSheetScreen(): ReactNode {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  const sheetId = useRouteParams<'ExamSheet'>()?.sheetId;
+  const { sheets, news, markSeen } = useOwnSheets();
+  const hasNews = news !== null;
+  useFocusEffect(useCallback(() => (hasNews ? markSeen() : undefined), [hasNews, markSeen]));
+  const sheet = sheets.data?.find(({ id }) => id === sheetId) ?? sheets.data?.[0];
+  const others = sheets.data?.filter((other) => other !== sheet) ?? [];
+  return (
+    <Page title={t('sheet.title')} bandColor={sheet?.passed ? 'success' : 'band'}>
+      <ServerDataState of={sheets} />
+      {sheets.data?.length === 0 ? <EmptyState icon="document-text-outline" message={t('sheet.none')} /> : null}
+      {sheet ? <OwnSheet sheet={sheet} offline={sheets.offline} /> : null}
+      {others.length > 0 ? (
+        <Section title={t(sheet === sheets.data?.[0] ? 'sheet.earlier' : 'sheet.others')}>
+          {others.map((other) => (
+            <SheetListRow
+              key={other.id}
+              sheet={other}
+              onPress={() => navigation.dispatch(StackActions.push('ExamSheet', { sheetId: other.id }))}
+            />
+          ))}
+        </Section>
+      ) : null}
+    </Page>
+  );
+}
+
+function OwnSheet({ sheet, offline }: { sheet: Sheet; offline: boolean }): ReactNode {
+  const t = useTranslation();
+  const { questions } = useEdition();
+  const starter = useCardStarter();
+  const draw = useCallback(() => drawPractice(sheet, questions, Math.random), [sheet, questions]);
+  const size = useMemo(() => draw().length, [draw]);
+  const corrected = sheet.version > 1;
+  const source = [t('sheet.source'), corrected && t('sheet.correctedOn', { time: t.dateTime(sheet.savedAt) })];
+  return (
+    <>
+      <SheetCard
+        sheet={sheet}
+        title={t('sheet.exam')}
+        mark={corrected ? t('sheet.corrected') : undefined}
+        note={source.filter(Boolean).join(' ')}
+      />
+      {sheet.errors === 0 && sheet.passed ? (
+        <Notice tone="success" icon="trophy-outline" title={t('sheet.flawless')} detail={t('sheet.flawlessDetail')} />
+      ) : null}
+      {size > 0 ? (
+        <>
+          <Button
+            icon="refresh-outline"
+            label={t('sheet.practise')}
+            disabled={offline}
+            onPress={() => starter.start({ mode: 'errors', questions: draw() })}
+          />
+          <AppText kind="note" centered>
+            {t('sheet.practiseNote')}
+          </AppText>
+        </>
+      ) : null}
+      {sheet.wrong.length > 0 ? (
+        <Section title={t('results.wrong')}>
+          {sheet.wrong.map((row) => (
+            <CopiedQuestionCard key={row.questionId} row={row} />
+          ))}
+        </Section>
+      ) : null}
+      <OpenQuizChoice starter={starter} />
+    </>
+  );
+}
+
+function CopiedQuestionCard({ row }: { row: WrongRow }): ReactNode {
+  const { language, fallback } = useQuizLanguage();
+  const wording = chooseWording((each) => row.texts[each], language, fallback);
+  return (
+    <WrongQuestionCard
+      question={{ ...row, id: row.questionId }}
+      wording={wording}
+      given={row.given}
+      correct={row.correct}
+    />
+  );
+}

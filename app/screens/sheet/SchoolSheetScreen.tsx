@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { rowsOfSheet } from '@quiz/core/sheets/draft';
+import type { Sheet } from '@quiz/core/sheets/sheet';
+import { Button } from '../../components/Button';
+import { ButtonPair } from '../../components/ButtonPair';
+import { Confirmation } from '../../components/Confirmation';
+import { FailureNotice } from '../../components/FailureNotice';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/page/Page';
+import { Section } from '../../components/Section';
+import { ServerDataState } from '../../components/ServerDataState';
+import { useServerAction } from '../../hooks/useServerAction';
+import { useServerData } from '../../hooks/useServerData';
+import { useSheetOpener } from '../../hooks/useSheetOpener';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useRouteParams } from '../../navigation/useRouteParams';
+import { SheetCard } from './SheetCard';
+import { SheetHistory } from './SheetHistory';
+import { WrongLine } from './WrongLine';
+
+export function SchoolSheetScreen(): ReactNode {
+  const t = useTranslation();
+  const { sheetId, saved } = useRouteParams<'SchoolSheet'>();
+  const versions = useServerData<Sheet[]>(`/sheets/${encodeURIComponent(sheetId)}/versions`);
+  const sheet = versions.data?.[0];
+  return (
+    <Page title={t('sheet.title')} footer={sheet && <SheetActions sheet={sheet} offline={versions.offline} />}>
+      {sheet?.withdrawn ? <Notice tone="warning" title={t('withdraw.done')} detail={t('withdraw.undo')} /> : null}
+      {saved && !sheet?.withdrawn ? <Notice tone="success" icon="checkmark-circle" title={t('sheets.saved')} /> : null}
+      <ServerDataState of={versions} />
+      {sheet ? <SheetCard sheet={sheet} title={sheet.studentName} /> : null}
+      {sheet && rowsOfSheet(sheet).map((row) => <WrongLine key={row.questionId} row={row} />)}
+      {versions.data ? (
+        <Section title={t('history.title')}>
+          <SheetHistory versions={versions.data} />
+        </Section>
+      ) : null}
+    </Page>
+  );
+}
+
+function SheetActions({ sheet, offline }: { sheet: Sheet; offline: boolean }): ReactNode {
+  const t = useTranslation();
+  const opener = useSheetOpener();
+  /** The version that the teacher asked to withdraw. */
+  const [asked, setAsked] = useState<number | null>(null);
+  const withdrawal = useServerAction((api) => api.call('POST', `/sheets/${sheet.id}/withdraw`, { version: asked }));
+  const close = (): void => setAsked(null);
+  return (
+    <>
+      <FailureNotice failure={withdrawal.failure} />
+      <ButtonPair>
+        {sheet.withdrawn ? null : (
+          <Button
+            look="quiet"
+            label={t('withdraw.submit')}
+            disabled={offline}
+            onPress={() => setAsked(sheet.version)}
+          />
+        )}
+        <Button
+          label={t(sheet.withdrawn ? 'sheets.restore' : 'sheets.correct')}
+          disabled={offline}
+          onPress={() => opener.correct(sheet)}
+        />
+      </ButtonPair>
+      {asked === null ? null : (
+        <Confirmation
+          tone="danger"
+          icon="trash-outline"
+          title={t('withdraw.title')}
+          message={t('withdraw.message', { name: sheet.studentName })}
+          confirm={{
+            label: t('withdraw.submit'),
+            busy: withdrawal.busy,
+            onPress: () => void withdrawal.run().then(close),
+          }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

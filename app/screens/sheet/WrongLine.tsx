@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { chooseWording } from '@quiz/core/bank/wording';
+import type { ShownRow } from '@quiz/core/sheets/draft';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { QuestionLine } from '../../components/picker/QuestionLine';
+import { Tag } from '../../components/Tag';
+import { radii, space } from '../../constants/theme';
+import { useUser } from '../../context/DeskContext';
+import { useOfficialText } from '../../hooks/useOfficialText';
+import { useTranslation } from '../../hooks/useTranslation';
+
+interface Props {
+  row: ShownRow;
+  /** Stands at the right of the words. */
+  beside?: ReactNode;
+  /** Follows the answers. */
+  children?: ReactNode;
+}
+
+/** A wrong answer as the teacher sees it, compact enough to check against the printout. */
+export function WrongLine({ row: { questionId, given, question }, beside, children }: Props): ReactNode {
+  const t = useTranslation();
+  const { language } = useUser();
+  const copied = question?.texts;
+  const fromBank = useOfficialText(copied ? undefined : question, language);
+  const passage = copied ? chooseWording((each) => copied[each], language, 'it')?.shown : fromBank;
+  const name = t('question.number', { id: questionId });
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.question}>
+        <QuestionLine imageKey={question?.imageKey ?? null} passage={passage}>
+          <AppText kind="note">{name}</AppText>
+        </QuestionLine>
+        {beside}
+      </View>
+      <View style={styles.answers}>
+        <Tag
+          tone="danger"
+          label={given === null ? t('answer.null') : t('line.given', { answer: t(`answer.${given}`) })}
+        />
+        {question ? (
+          <Tag tone="success" label={t('line.correct', { answer: t(`answer.${question.correct}`) })} />
+        ) : null}
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.row, padding: space.md, gap: space.sm },
+  question: { flexDirection: 'row', gap: space.md },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});

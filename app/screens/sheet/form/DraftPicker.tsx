@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { toggleQuestion } from '@quiz/core/sheets/draft';
+import { QuestionPicker } from '../../../components/picker/QuestionPicker';
+import { useDesk } from '../../../context/DeskContext';
+import { draftsOf } from '../../../services/sheets/SheetDrafts';
+import type { DraftProps } from './DraftPage';
+
+export function DraftPicker({ draft: { id, entry }, autoFocus }: DraftProps & { autoFocus: boolean }): ReactNode {
+  const drafts = draftsOf(useDesk());
+  return (
+    <QuestionPicker
+      autoFocus={autoFocus}
+      category={entry.category}
+      tickedIds={entry.wrong.map(({ questionId }) => questionId)}
+      onToggle={(question) => drafts.change(id, (now) => toggleQuestion(now, question))}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toggleQuestion, withAnswer } from '@quiz/core/sheets/draft';
+import { faultOfRow, MAX_SHEET_ERRORS } from '@quiz/core/sheets/sheet';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import type { SheetForm } from '../../../hooks/useSheetForm';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { WrongLine } from '../WrongLine';
+
+export function TickedRows({ form: { rows, entry, change } }: { form: SheetForm }): ReactNode {
+  const t = useTranslation();
+  const { category } = entry;
+  return (
+    <>
+      {rows.map((row) => {
+        const { questionId: id, given, question } = row;
+        const correct = question?.correct ?? false;
+        const fault = faultOfRow(row, question, category);
+        const label = t(given === null ? 'line.answered' : 'line.blank');
+        const remove = (): void => change((now) => toggleQuestion(now, { id, correct }));
+        const swap = (): void =>
+          change((now) => withAnswer(now, { questionId: id, given: given === null ? !correct : null }));
+        return (
+          <WrongLine
+            key={id}
+            row={row}
+            beside={<IconButton icon="close" color="supporting" label={t('line.remove', { id })} onPress={remove} />}
+          >
+            <View style={styles.swap}>
+              <Button look="link" label={label} onPress={swap} />
+            </View>
+            {fault ? (
+              <AppText role="alert" kind="label" color="danger">
+                {t(fault === 'other_category' ? 'line.elsewhere' : 'line.unknown', { category })}
+              </AppText>
+            ) : null}
+          </WrongLine>
+        );
+      })}
+      {rows.length > MAX_SHEET_ERRORS ? (
+        <Notice tone="danger" title={t('form.tooMany', { max: MAX_SHEET_ERRORS })} />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ swap: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' } });
