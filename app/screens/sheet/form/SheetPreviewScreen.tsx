@@ -79,7 +79,7 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
   );
   return (
     <Page title={t('preview.title')} footer={footer}>
-      <FormNotices form={form} />
+      <FormNotices form={saving.busy ? { ...form, newer: undefined } : form} />
       {isDay(entry.date) ? <SheetCard sheet={entry} title={name} note={student?.username} /> : null}
       {rows.map((row) => (
         <WrongLine key={row.questionId} row={row} />
