@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@quiz/core/accounts/user';
-import type { CardContent } from '@quiz/core/cards/card';
+import { STUDENT_LEFT, type CardContent } from '@quiz/core/cards/card';
 import type { Save } from '@quiz/core/publishing/schemas';
 import { catalogOf } from '../bank/catalog';
 import type { Context } from '../context';
 import { lockRows } from '../database/lock';
-import { Failure, notFound } from '../http/failure';
+import { Failure } from '../http/failure';
 import { holdForSave, versionOf } from '../publishing/versions';
 
 /** Creates or replaces a card, and gives its id. */
@@ -27,7 +27,7 @@ export async function saveCard(context: Context, teacher: User, request: CardCon
       .where((user) => user.and({ schoolId, role: 'student' }))
       .where('id', 'in', assignedTo)
       .execute();
-    if (students.length < assignedTo.length) throw notFound('student');
+    if (students.length < assignedTo.length) throw new Failure(404, STUDENT_LEFT, 'No such student', 'assignedTo');
 
     await holdForSave(transaction, 'cards', { id, schoolId, version }, basedOn);
     await transaction

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { Editor } from '../../hooks/useEditor';
+import { useOnline } from '../../hooks/useOnline';
+import { useTranslation } from '../../hooks/useTranslation';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { FailureNotice } from '../FailureNotice';
+import { LeaveGuard } from '../LeaveGuard';
+import { Notice } from '../Notice';
+import { Page } from '../page/Page';
+import { RemovalButton } from './RemovalButton';
+
+interface Props<Values extends FieldValues> {
+  title: string;
+  editor: Editor<Values>;
+  removeLabel?: string;
+  /** A picture is on its way, and a save now would leave it out. */
+  uploading?: boolean;
+  /** Shown in the form's place until it is closed. */
+  inner?: { page: ReactNode; onClose: () => void } | null;
+  children: ReactNode;
+}
+
+export function EditorPage<Values extends FieldValues>(props: Props<Values>): ReactNode {
+  const { title, editor, removeLabel, uploading, inner, children } = props;
+  const t = useTranslation();
+  const online = useOnline();
+  const footer = (
+    <>
+      {online ? (
+        <FailureNotice failure={editor.failure} />
+      ) : (
+        <Notice tone="warning" icon="cloud-offline-outline" title={t('offline.mark')} detail={t('editor.offline')} />
+      )}
+      {editor.invalid ? (
+        <AppText kind="note" color="danger" centered>
+          {t('editor.invalid')}
+        </AppText>
+      ) : null}
+      <Button
+        look={editor.conflict ? 'danger' : 'main'}
+        label={t(editor.conflict ? 'editor.insist' : 'common.save')}
+        busy={editor.saving}
+        disabled={!online || uploading}
+        onPress={editor.submit}
+      />
+    </>
+  );
+  return (
+    <>
+      {inner?.page ?? (
+        <Page title={title} footer={footer}>
+          {children}
+          {removeLabel && editor.removal ? <RemovalButton label={removeLabel} removal={editor.removal} /> : null}
+        </Page>
+      )}
+      <LeaveGuard unsaved={editor.unsaved} onBack={inner?.onClose} />
+    </>
+  );
+}

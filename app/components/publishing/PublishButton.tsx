@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { ServerData } from '../../hooks/useServerData';
+import { Button } from '../Button';
+import type { IconName } from '../Icon';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** What the page shows. The button works only while that can be reached. */
+  over: ServerData<unknown>;
+}
+
+/** Leads a teacher to an editor. */
+export function PublishButton({ over, ...button }: Props): ReactNode {
+  return <Button {...button} disabled={over.offline || over.failure !== null} />;
+}

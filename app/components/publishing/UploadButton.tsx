@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useOnline } from '../../hooks/useOnline';
+import type { PictureUpload } from '../../hooks/usePictureUpload';
+import { Button } from '../Button';
+import { FailureNotice } from '../FailureNotice';
+
+/** Adds a picture at one place of an editor, and says there why it could not. */
+export function UploadButton(props: { label: string; upload: PictureUpload; place: number }): ReactNode {
+  const { label, upload, place } = props;
+  const online = useOnline();
+  const here = upload.place === place;
+  return (
+    <>
+      <FailureNotice failure={here ? upload.failure : null} />
+      <Button
+        small
+        look="quiet"
+        icon="image-outline"
+        label={label}
+        busy={here && upload.busy}
+        disabled={!online || upload.busy}
+        onPress={() => void upload.run(place)}
+      />
+    </>
+  );
+}

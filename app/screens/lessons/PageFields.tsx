@@ -1,0 +1,64 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  MAX_BODY_LENGTH,
+  MAX_LESSON_PICTURES,
+  passagesOf,
+  withoutPicture,
+  withPassage,
+  type LessonPage,
+} from '@quiz/core/lessons/lesson';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/form/Field';
+import { Picture } from '../../components/publishing/Picture';
+import { UploadButton } from '../../components/publishing/UploadButton';
+import { sizes } from '../../constants/theme';
+import type { PictureUpload } from '../../hooks/usePictureUpload';
+import { useTranslation } from '../../hooks/useTranslation';
+
+interface Props {
+  page: LessonPage;
+  invalid: boolean;
+  upload: PictureUpload;
+  onChange: (page: LessonPage) => void;
+}
+
+/** A lesson's passages and pictures, in the order in which students read them. */
+export function PageFields({ page, invalid, upload, onChange }: Props): ReactNode {
+  const t = useTranslation();
+  return passagesOf(page).map((text, place) => {
+    const imageKey = page.imageKeys[place];
+    const number = place + 1;
+    return (
+      <Fragment key={place}>
+        <Field
+          multiline
+          label={place === 0 ? t('lessons.text') : t('lessons.textAfter', { number: place })}
+          hint={place === 0 ? t('lessons.textHint') : undefined}
+          error={place === 0 && invalid ? t('lessons.textRule', { max: t.number(MAX_BODY_LENGTH) }) : undefined}
+          value={text}
+          onChangeText={(typed) => onChange(withPassage(page, place, typed))}
+          style={styles.passage}
+        />
+        {page.imageKeys.length < MAX_LESSON_PICTURES ? (
+          <UploadButton label={t('lessons.addPicture')} upload={upload} place={place} />
+        ) : null}
+        {imageKey ? (
+          <Card>
+            <Picture imageKey={imageKey} label={t('lessons.picture', { number })} height={sizes.figure} />
+            <Button
+              look="link"
+              icon="trash-outline"
+              label={t('lessons.removePicture', { number })}
+              disabled={upload.busy}
+              onPress={() => onChange(withoutPicture(page, place))}
+            />
+          </Card>
+        ) : null}
+      </Fragment>
+    );
+  });
+}
+
+const styles = StyleSheet.create({ passage: { minHeight: sizes.figure, textAlignVertical: 'top' } });

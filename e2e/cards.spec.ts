@@ -1,0 +1,115 @@
+import { answerDialog, enterSchoolPage } from './pages/content';
+import { button, field, shown, signIn, tile } from './pages/entry';
+import { answerAll, finishQuiz, questionCard } from './pages/runner';
+import { expectAccessible } from './support/accessibility';
+import { goOffline, goOnline } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 7: a teacher’s card of 10 questions is listed for its student with 10 questions', async ({
+  page,
+  openDevice,
+  school,
+  student,
+  bank,
+}) => {
+  await school.addStudent({ displayName: 'Nicolò Verdi' });
+  const desk = await openDevice();
+  await enterSchoolPage(desk, school.teacher, 'Teacher cards');
+  await expect(shown(desk, 'Cards that you set for students appear here')).toBeVisible();
+  await button(desk, 'New card').click();
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('alert')).toHaveText([/Enter a title/, /Choose 1 to/, /Pick 1 to 100/]);
+  await field(desk, 'Title').fill('Before Friday');
+
+  await tile(desk, 'Pick questions').click();
+  const statements = bank.ofCategory('B');
+  const last = statements.at(-1)!;
+  await field(desk, 'Topic').selectOption(last.topicId);
+  await desk.getByRole('checkbox').first().click();
+  await field(desk, 'Topic').selectOption('');
+  const numbers = statements.filter(({ topicId }) => topicId !== last.topicId).slice(0, 9);
+  await field(desk, 'Search questions').fill(numbers.map(({ id }) => id).join(' '));
+  await button(desk, 'Tick all 9').click();
+  await button(desk, 'Done · 10 questions').click();
+
+  await tile(desk, 'Choose students').click();
+  await field(desk, 'Find a student').fill('nicolo');
+  await expect(desk.getByRole('checkbox')).toHaveText([/Nicolò Verdi/]);
+  await field(desk, 'Find a student').fill('');
+  await desk.getByRole('checkbox', { name: /Giulia Rossi/ }).click();
+  await expectAccessible(desk);
+  await button(desk, 'Back').click();
+  await expectAccessible(desk);
+  await button(desk, 'Save').click();
+  await expect(tile(desk, 'Before Friday')).toContainText('10 questions · 1 student');
+  await expectAccessible(desk);
+
+  await signIn(page, student);
+  await expect(tile(page, 'Teacher cards')).toContainText(/Set for you1/);
+  await tile(page, 'Teacher cards').click();
+  await expect(tile(page, 'Before Friday')).toContainText('10 questions');
+  await expectAccessible(page);
+
+  await tile(page, 'Before Friday').click();
+  await expect(questionCard(page)).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveCount(0);
+  expect((await answerAll(page, bank, 4)).slice(1)).toEqual(numbers);
+  await finishQuiz(page);
+  await expect(shown(page, 'Quiz finished')).toBeVisible();
+  const [card] = await student.api.get<any>('/cards');
+  await expect
+    .poll(async () => (await student.api.post<any>('/attempts/sync', { attempts: [], errorRecords: [] })).attempts)
+    .toMatchObject([{ mode: 'teacher', cardId: card.id, errors: 4, passed: null }]);
+});
+
+test('offline, the last list of cards shows and starts nothing', async ({ page, school, student, bank }) => {
+  await signIn(page, student);
+  await tile(page, 'Teacher cards').click();
+  await expect(page.getByRole('main').getByText('No card from your teacher')).toBeVisible();
+  const questionIds = [bank.statements[0]!.id];
+  await school.teacher.api.post('/cards', { title: 'Signs', questionIds, assignedTo: [student.user.id] });
+  await page.reload();
+  await expect(tile(page, 'Signs')).toBeEnabled();
+
+  await goOffline(page);
+  await expect(shown(page, 'offline')).toBeVisible();
+  await expect(tile(page, 'Signs')).toBeDisabled();
+  await goOnline(page);
+  await expect(tile(page, 'Signs')).toBeEnabled();
+});
+
+test('a teacher’s edit outlives a colleague’s change and a student’s leaving', async ({
+  page,
+  school,
+  student,
+  bank,
+}) => {
+  const { api } = school.teacher;
+  const leaver = await school.addStudent({ displayName: 'Marco Neri' });
+  const questionIds = bank.statements.slice(0, 2).map(({ id }) => id);
+  const card = await api.post<any>('/cards', {
+    title: 'Signs',
+    questionIds,
+    assignedTo: [student.user.id, leaver.user.id],
+  });
+  await enterSchoolPage(page, school.teacher, 'Teacher cards');
+  await tile(page, 'Signs').click();
+  await field(page, 'Title').fill('Mine');
+  await button(page, `Remove question ${questionIds[0]}`).click();
+
+  await api.post('/cards', { ...card, title: 'Theirs' });
+  await api.send('DELETE', `/students/${leaver.user.id}`);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('A student has left');
+  await expect(tile(page, 'Choose students')).toContainText('1 student');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Someone changed or removed this');
+  await button(page, 'Save mine anyway').click();
+  await expect(tile(page, 'Mine')).toContainText('1 question · 1 student');
+
+  await tile(page, 'Mine').click();
+  await button(page, 'Remove this card').click();
+  await answerDialog(page, 'Remove');
+  await expect(shown(page, 'Cards that you set for students appear here')).toBeVisible();
+  expect(await student.api.get('/cards')).toEqual([]);
+});

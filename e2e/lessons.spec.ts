@@ -1,0 +1,95 @@
+import { answerDialog, enterSchoolPage, expectPicture, pickFile } from './pages/content';
+import { button, field, shown, tile } from './pages/entry';
+import { expectAccessible } from './support/accessibility';
+import { goOffline, goOnline } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { photo } from './support/pictures';
+
+const MARKUP = '<img src="http://example.invalid/a.png" onerror="alert(1)"> <b>&amp;</b>';
+
+test('a teacher writes a lesson with a photo, and a student reads it, offline too', async ({
+  page,
+  openDevice,
+  school,
+  student,
+  bank,
+}) => {
+  const { topicId } = bank.statements[0]!;
+  const desk = await openDevice();
+  await enterSchoolPage(desk, school.teacher, 'Review lessons');
+  await expect(shown(desk, 'Your school has published no review lesson yet')).toBeVisible();
+  await button(desk, 'New lesson').click();
+  await field(desk, 'Title').fill('Junctions');
+  await field(desk, 'Topic').selectOption(topicId);
+  await field(desk, 'Text').fill('# Who goes first\nLook to the right.\n- trams\n- ambulances');
+  await pickFile(desk, button(desk, 'Add a picture here'), Buffer.from('not a picture'));
+  await expect(desk.getByRole('alert')).toContainText('Choose a JPEG, PNG or WebP picture.');
+  await pickFile(desk, button(desk, 'Add a picture here'), await photo('teal', 4000, 3000));
+  await field(desk, 'Text after picture 1').fill(MARKUP);
+  await expectAccessible(desk);
+  await button(desk, 'Save').click();
+  await expect(tile(desk, 'Junctions')).toContainText(bank.topicName(topicId));
+  await school.teacher.api.post('/lessons', { title: 'Unread', topicId, body: 'Text', imageKeys: [] });
+
+  await enterSchoolPage(page, student, 'Review lessons');
+  await expect(tile(page, 'Junctions')).not.toContainText('Available offline');
+  await expect(button(page, 'New lesson')).toHaveCount(0);
+  await tile(page, 'Junctions').click();
+  await expect(page.getByRole('heading', { name: 'Who goes first' })).toBeVisible();
+  await expect(shown(page, MARKUP)).toBeVisible();
+  await expectPicture(page, 'Picture 1', 1600);
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await expect(tile(page, 'Junctions')).toContainText('Available offline');
+  await expect(tile(page, 'Unread')).not.toContainText('Available offline');
+  await expectAccessible(page);
+
+  await goOffline(page);
+  await page.reload();
+  await tile(page, 'Unread').click();
+  await expect(shown(page, 'Connect to see this page for the first time.')).toBeVisible();
+  await button(page, 'Back').click();
+  await tile(page, 'Junctions').click();
+  await expect(shown(page, 'offline')).toBeVisible();
+  await expect(shown(page, 'ambulances')).toBeVisible();
+  await expectPicture(page, 'Picture 1', 1600);
+  await button(page, 'Back').click();
+
+  await tile(desk, 'Junctions').click();
+  await button(desk, 'Edit lesson').click();
+  await field(desk, 'Title').fill('Junctions, again');
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('heading', { name: 'Junctions, again' })).toBeVisible();
+  await goOnline(page);
+  await expect(tile(page, 'Junctions, again')).not.toContainText('Available offline');
+
+  await button(desk, 'Edit lesson').click();
+  await button(desk, 'Remove this lesson').click();
+  await answerDialog(desk, 'Remove');
+  await expect(tile(desk, 'Unread')).toBeVisible();
+  await expect(tile(desk, 'Junctions')).toHaveCount(0);
+  await tile(page, 'Junctions').click();
+  await expect(shown(page, 'This is no longer there.')).toBeVisible();
+});
+
+test('typed text is not lost to Back, a reload or a lost connection', async ({ page, school }) => {
+  await enterSchoolPage(page, school.teacher, 'Review lessons');
+  await button(page, 'New lesson').click();
+  await field(page, 'Text').fill('An hour’s work');
+  await button(page, 'Back').click();
+  await answerDialog(page, 'Stay');
+  await page.evaluate(() => history.back());
+  await answerDialog(page, 'Stay');
+  const warning = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await warning).dismiss();
+
+  await goOffline(page);
+  await expect(button(page, 'Save')).toBeDisabled();
+  await goOnline(page);
+  await expect(button(page, 'Save')).toBeEnabled();
+  await expect(field(page, 'Text')).toHaveValue('An hour’s work');
+  await button(page, 'Back').click();
+  await answerDialog(page, 'Leave');
+  await expect(button(page, 'New lesson')).toBeVisible();
+});

@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+import { answerDialog, enterSchoolPage, expectPicture, pickFile } from './pages/content';
+import { button, field, shown } from './pages/entry';
+import { expectAccessible } from './support/accessibility';
+import { goOffline } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { photo } from './support/pictures';
+
+async function swipe(page: Page, fromX: number, toX: number) {
+  const devTools = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 8; step++) {
+    const touchPoints = [{ x: fromX + ((toX - fromX) * step) / 8, y: 300 }];
+    await devTools.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a teacher orders a deck, and a student swipes through it, offline too', async ({
+  page,
+  openDevice,
+  school,
+  student,
+}) => {
+  const desk = await openDevice();
+  await enterSchoolPage(desk, school.teacher, 'Phase 1 slides');
+  await expect(shown(desk, 'Your school has published no slides yet')).toBeVisible();
+  await button(desk, 'Edit slides').click();
+  for (const [position, caption] of ['Tyres', 'Oil', 'Lights', 'Mirrors'].entries()) {
+    await pickFile(desk, button(desk, 'Add a slide'), await photo('teal', 801 + position));
+    await field(desk, `Caption of slide ${position + 1}`).fill(caption);
+  }
+  await button(desk, 'Move slide 2 up').click();
+  await button(desk, 'Remove slide 3').click();
+  await answerDialog(desk, 'Remove');
+  await expectAccessible(desk);
+  await button(desk, 'Save').click();
+  await expect(shown(desk, '1 / 3')).toBeVisible();
+
+  await enterSchoolPage(page, student, 'Phase 1 slides');
+  await expect(shown(page, 'Oil')).toBeVisible();
+  await expectPicture(page, 'Slide 1', 802);
+  await expect(button(page, 'Edit slides')).toHaveCount(0);
+  await expectAccessible(page);
+  await swipe(page, 300, 100);
+  await expect(shown(page, '2 / 3')).toBeVisible();
+  await expect(shown(page, 'Tyres')).toBeVisible();
+  await expect.poll(async () => (await page.getByRole('img', { name: 'Slide 2' }).boundingBox())!.x).toBeLessThan(50);
+  await swipe(page, 100, 300);
+  await expect(shown(page, '1 / 3')).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+  await expect(shown(page, 'offline')).toBeVisible();
+  await button(page, 'Next').click();
+  await page.keyboard.press('ArrowRight');
+  await expect(shown(page, '3 / 3')).toBeVisible();
+  await expectPicture(page, 'Slide 3', 804);
+  await expect(button(page, 'Next')).toBeDisabled();
+});
