@@ -1,0 +1,134 @@
+import { readRows } from './pages/deviceRows';
+import { button, expectHome, field, openTab, shown, signIn, signOut, submitJoin, submitSignIn, tile } from './pages/entry';
+import { answerCard, finishQuiz, openStatements } from './pages/runner';
+import { expectAccessible } from './support/accessibility';
+import { newCredentials } from './support/api';
+import { goOffline, goOnline } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+test.use({ sampleBank: true });
+
+test('a refusal and a missing connection each have their words, and what was typed stays', async ({ page, school, student }) => {
+  await page.goto('/');
+  await submitSignIn(page, { ...student, password: 'not the password' });
+  await expect(shown(page, 'Sign-in failed, try again')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Join a school').click();
+  await submitJoin(page, '222222', newCredentials());
+  await expect(shown(page, /That code is unknown/)).toBeVisible();
+  await submitJoin(page, school.inviteCode, { ...student, username: student.username.toUpperCase() });
+  await expect(shown(page, /That username is taken/)).toBeVisible();
+  await submitJoin(page, 'ABC', { username: 'a b', password: 'short' });
+  await expect(shown(page, 'The code has 6 characters')).toBeVisible();
+  await expectAccessible(page);
+
+  await goOffline(page);
+  await submitJoin(page, school.inviteCode, newCredentials(), 'AM');
+  await expect(shown(page, 'Connect to sign in the first time')).toBeVisible();
+  await goOnline(page);
+  await button(page, 'Join').click();
+  await expect(shown(page, 'Category AM')).toBeVisible();
+});
+
+test('a broken first download says so and goes on', async ({ page, student }) => {
+  await page.context().route('**/bank/packs/*', (route) => route.abort());
+  await page.goto('/');
+  await submitSignIn(page, student);
+  await expect(shown(page, 'The download stopped')).toBeVisible();
+  await expectAccessible(page);
+  await page.context().unrouteAll();
+  await page.reload();
+  await expectHome(page);
+  expect(await page.evaluate(async () => (await (await caches.open('figures')).keys()).length)).toBe(15);
+});
+
+test('the interface follows the device, and can be changed', async ({ openDevice, server, student }) => {
+  const page = await openDevice({ locale: 'de-AT' });
+  await page.goto(server.url);
+  await expect(button(page, 'Anmelden')).toBeVisible();
+  await field(page, 'App-Sprache').selectOption('en');
+  await submitSignIn(page, student);
+  await openTab(page, 'Profile');
+  await field(page, 'App language').selectOption('fr');
+  await expect.poll(async () => (await readRows(page, 'preferences'))[0]?.[1]).toContain('fr');
+  await page.reload();
+  await expect(button(page, 'Se déconnecter')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+});
+
+test('signing out offline says what is unsent, and the next student sees none of it', async ({ page, school, student }) => {
+  await signIn(page, student);
+  await goOffline(page);
+  await tile(page, 'Simulation').click();
+  await finishQuiz(page);
+  await button(page, 'Done').click();
+  await openTab(page, 'Profile');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 attempt is not sent yet');
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  await goOnline(page);
+  await submitSignIn(page, await school.addStudent({ displayName: 'Omar' }));
+  await expect(shown(page, 'Hello, Omar!')).toBeVisible();
+  await expect(shown(page, 'No errors yet')).toBeVisible();
+  await signOut(page);
+  const simulations = async () => (await school.teacher.api.get<any[]>('/students')).flatMap((one) => one.lastSimulations);
+  expect(await simulations()).toEqual([]);
+
+  await submitSignIn(page, student);
+  await expect(shown(page, 'fail, 30 errors')).toBeVisible();
+  await expect.poll(simulations).toMatchObject([{ errors: 30 }]);
+});
+
+test('a new password signs the other device out, which keeps its open quiz', async ({ page, openDevice, student, bank }) => {
+  await signIn(page, student);
+  await tile(page, 'Simulation').click();
+  await openStatements(page, bank);
+  await answerCard(page, true).click();
+
+  const other = await openDevice();
+  await signIn(other, student);
+  await openTab(other, 'Profile');
+  await tile(other, 'Change password').click();
+  await field(other, 'Current password').fill('not the password');
+  await field(other, 'New password').fill('a new password');
+  await button(other, 'Change password').click();
+  await expect(shown(other, 'The username or password is wrong.')).toBeVisible();
+  await expectAccessible(other);
+  await field(other, 'Current password').fill(student.password);
+  await button(other, 'Change password').click();
+  await expect(shown(other, 'Your password is changed')).toBeVisible();
+
+  await page.reload();
+  await expect(shown(page, 'Please sign in again')).toBeVisible();
+  await submitSignIn(page, { ...student, password: 'a new password' });
+  await expect(shown(page, /^1 of 30 answered/)).toBeVisible();
+});
+
+test('a student changes category, default language and time, and then deletes the account', async ({ page, school, student, bank }) => {
+  await signIn(page, student);
+  await openTab(page, 'Profile');
+  await expectAccessible(page);
+  await field(page, 'Category').selectOption('AM');
+  await expect(field(page, 'Category')).toHaveValue('AM');
+  await field(page, 'Default exam language').selectOption('fr');
+  await expect(field(page, 'Default exam language')).toHaveValue('fr');
+  await field(page, 'Simulation time').selectOption('25');
+  await openTab(page, 'Quiz');
+  await tile(page, 'Simulation').click();
+  const statements = await openStatements(page, bank);
+  expect(statements.every(({ categories }) => categories.includes('AM'))).toBe(true);
+  await expect(shown(page, bank.translation('fr').get(statements[0]!.id)!)).toBeVisible();
+  await expect(page.getByRole('timer')).toContainText(/24:\d\d/);
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Profile');
+  await tile(page, 'Delete account').click();
+  await field(page, 'Password').fill(student.password);
+  await button(page, 'Delete my account').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await school.teacher.api.get('/students')).toEqual([]);
+  await expect.poll(() => readRows(page, student.user.id)).toEqual([]);
+});

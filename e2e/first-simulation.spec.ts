@@ -1,0 +1,49 @@
+import { button, expectHome, shown, submitJoin, tile } from './pages/entry';
+import { answerAll, finishQuiz, questionCard } from './pages/runner';
+import { newCredentials } from './support/api';
+import { goOffline } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+for (const sampleBank of [false, true]) {
+  test.describe(sampleBank ? 'on the sample' : 'on the configured bank', () => {
+    test.use({ sampleBank });
+
+    test('acceptance 1, 2 and 3: join, go offline, reload, and fail a simulation by 4 errors', async ({ page, school, bank, server }) => {
+      const origins = new Set<string>();
+      page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
+
+      await page.goto('/');
+      await button(page, 'Join a school').click();
+      await submitJoin(page, ` ${school.inviteCode.toLowerCase()} `, newCredentials());
+      await expectHome(page);
+      await expect(tile(page, 'My errors')).toHaveAccessibleName('My errors No errors yet 0');
+      await expect(tile(page, 'My errors')).toBeDisabled();
+      await expect(shown(page, 'Sample questions')).toHaveCount(bank.sample ? 1 : 0);
+
+      await goOffline(page);
+      await page.reload();
+      await tile(page, 'Simulation').click();
+      await expect(shown(page, '1 / 30')).toBeVisible();
+      await expect(page.getByRole('timer')).toContainText(/29:\d\d/);
+      const statements = await answerAll(page, bank, 4);
+      expect(new Set(statements.map(({ id }) => id)).size).toBe(30);
+
+      await button(page, 'All questions').click();
+      await button(page.getByRole('dialog'), new RegExp(`^Question ${statements.findIndex(({ figure }) => figure) + 1},`)).click();
+      const figure = questionCard(page).locator('img');
+      await expect.poll(() => figure.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+
+      await finishQuiz(page);
+      await expect(shown(page, 'fail, 4 errors')).toBeVisible();
+      const cards = page.getByRole('group', { name: /^(Ministry no\.|Sample question) / });
+      await expect(cards).toHaveCount(4);
+      for (const [position, { id, it, correct }] of statements.slice(0, 4).entries()) {
+        const [right, wrong] = correct ? ['True', 'False'] : ['False', 'True'];
+        for (const part of [id, it, `Your answer${wrong}`, `Correct answer${right}`]) {
+          await expect(cards.nth(position)).toContainText(part);
+        }
+      }
+      expect([...origins]).toEqual([server.url]);
+    });
+  });
+}

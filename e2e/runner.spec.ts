@@ -1,0 +1,160 @@
+import type { Page } from '@playwright/test';
+import { readRows } from './pages/deviceRows';
+import { button, field, shown, signIn, tile } from './pages/entry';
+import { answerCard, finishQuiz, openStatements, questionCard } from './pages/runner';
+import { expectAccessible } from './support/accessibility';
+import type { Account } from './support/api';
+import type { BankFiles, Statement } from './support/bank';
+import { expect, test } from './support/fixtures';
+import { seedAttempts } from './support/seedAttempts';
+
+/** Opens the errors card with only this statement in it. */
+async function openOn(page: Page, student: Account, bank: BankFiles, statement: Statement) {
+  await seedAttempts(student, [{ wrong: [statement] }]);
+  await signIn(page, student);
+  await expect(tile(page, 'My errors')).toBeEnabled();
+  await tile(page, 'My errors').click();
+  expect(await openStatements(page, bank)).toEqual([statement]);
+}
+
+test('the longest statement with a figure leaves True and False in view, at any size', async ({ page, student, bank }) => {
+  const [longest] = bank.ofCategory('B').filter(({ figure }) => figure).sort((a, b) => b.it.length - a.it.length);
+  await openOn(page, student, bank, longest!);
+  await field(page, 'Question language').selectOption('en');
+  for (const [width, height, textSize] of [[390, 844, '100%'], [1280, 800, '100%'], [320, 568, '100%'], [390, 844, '200%'], [320, 568, '200%']] as const) {
+    await page.setViewportSize({ width, height });
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+    for (const control of [answerCard(page, true), answerCard(page, false), button(page, 'Finish').last()]) {
+      await expect(control).toBeInViewport({ ratio: 1 });
+    }
+  }
+  await expect(button(page, 'Show the rest')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Enlarge the figure').click();
+  await expect(page.getByRole('dialog').locator('img')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a missing translation falls back with a note', async ({ page, student, bank }) => {
+  test.skip(bank.sample, 'The sample has every text in every language');
+  const german = bank.translation('de');
+  const statement = bank.ofCategory('B').find(({ id }) => !german.has(id))!;
+  await openOn(page, student, bank, statement);
+  await field(page, 'Question language').selectOption('de');
+  await expect(questionCard(page)).toContainText(`${statement.it}No translation in Deutsch. Shown in Italiano.`);
+  await expect(field(page, 'Question language').locator('option')).toHaveCount(13);
+  await expect(field(page, 'Question language').locator('option[value=sq]')).toHaveText('Shqip · aid · not available');
+});
+
+test.describe('on the sample', () => {
+  test.use({ sampleBank: true });
+
+  test('an aid is labelled, runs right to left over the official text, and is remembered', async ({ page, student, bank }) => {
+    await signIn(page, student);
+    await tile(page, 'Simulation').click();
+    const [first] = await openStatements(page, bank);
+    await answerCard(page, false).click();
+    await field(page, 'Question language').selectOption('ar');
+    const arabic = shown(page, bank.translation('ar').get(first!.id)!);
+    await expect(arabic).toHaveCSS('direction', 'rtl');
+    await expect(questionCard(page)).toContainText('Translation aid');
+    await expect(shown(page, first!.it)).toHaveCSS('direction', 'ltr');
+    await expect.poll(async () => (await readRows(page, '/choices')).length).toBe(1);
+    await page.reload();
+    await expect(arabic).toBeVisible();
+    await expect(answerCard(page, false)).toBeChecked();
+  });
+
+  test('swipes, keys and the grid move between questions, and Back keeps the quiz', async ({ page, student, bank }) => {
+    await signIn(page, student);
+    await tile(page, 'Simulation').click();
+    await openStatements(page, bank);
+    const touch = await page.context().newCDPSession(page);
+    const swipe = async (from: number, to: number) => {
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: from, y: 260 }] });
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: to, y: 265 }] });
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    };
+    await swipe(300, 100);
+    await swipe(300, 100);
+    await swipe(100, 300);
+    await expect(shown(page, '2 / 30')).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.keyboard.press('v');
+    await page.keyboard.press('ArrowLeft');
+    await expect(button(page, 'Question 2, answered')).toBeVisible();
+    await answerCard(page, false).press('Space');
+    await expect(answerCard(page, false)).toBeChecked();
+    await button(page, 'All questions').click();
+    await expectAccessible(page);
+    await button(page.getByRole('dialog'), 'Question 30, not answered').click();
+    await button(page, 'Finish').last().click();
+    await expect(page.getByRole('dialog')).toContainText('28 questions are blank');
+    await expectAccessible(page);
+    await button(page, 'Cancel').click();
+
+    await page.goBack();
+    await expect(shown(page, /^2 of 30 answered/)).toBeVisible();
+    await expectAccessible(page);
+    await tile(page, 'Simulation').click();
+    await button(page.getByRole('dialog'), 'Resume').click();
+    await expect(shown(page, '30 / 30')).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await button(page.getByRole('dialog'), 'Discard').click();
+    await expect.poll(() => readRows(page, '/open/')).toEqual([]);
+    await expect(shown(page, 'No errors yet')).toBeVisible();
+  });
+
+  test('the timer warns in the last minutes and finishes the quiz at zero', async ({ page, student, bank }) => {
+    await page.clock.install();
+    await signIn(page, student);
+    await tile(page, 'Simulation').click();
+    const [first] = await openStatements(page, bank);
+    await answerCard(page, first!.correct).click();
+    await page.clock.fastForward('26:00');
+    await expect(page.getByRole('timer')).toHaveAccessibleName(/^Last minutes [34]:\d\d/);
+    await page.clock.fastForward('04:00');
+    await expect(shown(page, 'fail, 29 errors')).toBeVisible();
+    await expect(shown(page, 'Time ran out on your simulation')).toBeVisible();
+    await expect(shown(page, '30:00')).toBeVisible();
+  });
+
+  test('a simulation reopened past its deadline is finished, once', async ({ page, student, bank }) => {
+    await signIn(page, student);
+    await tile(page, 'Simulation').click();
+    await openStatements(page, bank);
+    const runner = page.url();
+    await page.goto('about:blank');
+    await page.clock.install({ time: Date.now() + 31 * 60_000 });
+    await page.goto(runner);
+    await expect(shown(page, 'fail, 30 errors')).toBeVisible();
+    await expect.poll(() => readRows(page, '/open/')).toEqual([]);
+    await page.goto(runner);
+    await expect(page.getByRole('button', { name: /fail, 30 errors/ })).toHaveCount(1);
+  });
+
+  test('checking as you go shows right or wrong at once, and locks the answer', async ({ page, student, bank }) => {
+    await signIn(page, student);
+    await tile(page, 'By subject').click();
+    await expectAccessible(page);
+    const { topicId } = bank.ofCategory('B')[0]!;
+    const size = bank.ofCategory('B').filter((statement) => statement.topicId === topicId).length;
+    await expect(tile(page, bank.topicName(topicId))).toContainText(`${size} questions · 0 seen`);
+    await tile(page, bank.topicName(topicId)).click();
+    const [first] = await openStatements(page, bank);
+    await expect(page.getByRole('timer')).toHaveCount(0);
+    await page.getByRole('switch', { name: 'Check answers as I go' }).check();
+    await answerCard(page, !first!.correct).click();
+    await answerCard(page, first!.correct).click();
+    await expect(answerCard(page, !first!.correct)).toBeChecked();
+    await expect(answerCard(page, !first!.correct)).toContainText('Wrong');
+    await expectAccessible(page);
+    await finishQuiz(page);
+    await expect(shown(page, `${size} errors`)).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(tile(page, bank.topicName(topicId))).toContainText(`${size} seen`);
+  });
+});
