@@ -1,5 +1,16 @@
 import { readRows } from './pages/deviceRows';
-import { button, expectHome, field, openTab, shown, signIn, signOut, submitJoin, submitSignIn, tile } from './pages/entry';
+import {
+  button,
+  expectHome,
+  field,
+  openTab,
+  shown,
+  signIn,
+  signOut,
+  submitJoin,
+  submitSignIn,
+  tile,
+} from './pages/entry';
 import { answerCard, finishQuiz, openStatements } from './pages/runner';
 import { expectAccessible } from './support/accessibility';
 import { newCredentials } from './support/api';
@@ -8,7 +19,11 @@ import { expect, test } from './support/fixtures';
 
 test.use({ sampleBank: true });
 
-test('a refusal and a missing connection each have their words, and what was typed stays', async ({ page, school, student }) => {
+test('a refusal and a missing connection each have their words, and what was typed stays', async ({
+  page,
+  school,
+  student,
+}) => {
   await page.goto('/');
   await submitSignIn(page, { ...student, password: 'not the password' });
   await expect(shown(page, 'Sign-in failed, try again')).toBeVisible();
@@ -57,7 +72,11 @@ test('the interface follows the device, and can be changed', async ({ openDevice
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
 });
 
-test('signing out offline says what is unsent, and the next student sees none of it', async ({ page, school, student }) => {
+test('signing out offline says what is unsent, and the next student sees none of it', async ({
+  page,
+  school,
+  student,
+}) => {
   await signIn(page, student);
   await goOffline(page);
   await tile(page, 'Simulation').click();
@@ -74,7 +93,8 @@ test('signing out offline says what is unsent, and the next student sees none of
   await expect(shown(page, 'Hello, Omar!')).toBeVisible();
   await expect(shown(page, 'No errors yet')).toBeVisible();
   await signOut(page);
-  const simulations = async () => (await school.teacher.api.get<any[]>('/students')).flatMap((one) => one.lastSimulations);
+  const simulations = async () =>
+    (await school.teacher.api.get<any[]>('/students')).flatMap((one) => one.lastSimulations);
   expect(await simulations()).toEqual([]);
 
   await submitSignIn(page, student);
@@ -82,7 +102,12 @@ test('signing out offline says what is unsent, and the next student sees none of
   await expect.poll(simulations).toMatchObject([{ errors: 30 }]);
 });
 
-test('a new password signs the other device out, which keeps its open quiz', async ({ page, openDevice, student, bank }) => {
+test('a new password signs the other device out, which keeps its open quiz', async ({
+  page,
+  openDevice,
+  student,
+  bank,
+}) => {
   await signIn(page, student);
   await tile(page, 'Simulation').click();
   await openStatements(page, bank);
@@ -107,7 +132,12 @@ test('a new password signs the other device out, which keeps its open quiz', asy
   await expect(shown(page, /^1 of 30 answered/)).toBeVisible();
 });
 
-test('a student changes category, default language and time, and then deletes the account', async ({ page, school, student, bank }) => {
+test('a student changes category, default language and time, and then deletes the account', async ({
+  page,
+  school,
+  student,
+  bank,
+}) => {
   await signIn(page, student);
   await openTab(page, 'Profile');
   await expectAccessible(page);

@@ -30,7 +30,12 @@ test('a new edition is offered, and takes over once the open quiz ends', async (
   await expect(shown(page, statement.it + REWORDED_SUFFIX)).toBeVisible();
 });
 
-test('the sample gives way to an imported bank, and its attempts leave errors and Stats', async ({ page, server, student, bank }) => {
+test('the sample gives way to an imported bank, and its attempts leave errors and Stats', async ({
+  page,
+  server,
+  student,
+  bank,
+}) => {
   test.skip(CONFIGURED_BANK_DIR === bank.dir, 'Needs a real bank in BANK_DIR');
   await seedAttempts(student, [{ wrong: bank.ofCategory('B').slice(0, 2) }]);
   await signIn(page, student);
@@ -44,7 +49,11 @@ test('the sample gives way to an imported bank, and its attempts leave errors an
   await expect(shown(page, 'Take a quiz to see statistics')).toBeVisible();
 });
 
-test('an evicted bank comes back by itself, and on request, with attempts untouched', async ({ page, student, bank }) => {
+test('an evicted bank comes back by itself, and on request, with attempts untouched', async ({
+  page,
+  student,
+  bank,
+}) => {
   const statement = bank.ofCategory('B').find(({ figure }) => figure)!;
   await seedAttempts(student, [{ wrong: [statement] }]);
   await signIn(page, student);

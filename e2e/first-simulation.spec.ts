@@ -8,7 +8,12 @@ for (const sampleBank of [false, true]) {
   test.describe(sampleBank ? 'on the sample' : 'on the configured bank', () => {
     test.use({ sampleBank });
 
-    test('acceptance 1, 2 and 3: join, go offline, reload, and fail a simulation by 4 errors', async ({ page, school, bank, server }) => {
+    test('acceptance 1, 2 and 3: join, go offline, reload, and fail a simulation by 4 errors', async ({
+      page,
+      school,
+      bank,
+      server,
+    }) => {
       const origins = new Set<string>();
       page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
 
@@ -29,7 +34,10 @@ for (const sampleBank of [false, true]) {
       expect(new Set(statements.map(({ id }) => id)).size).toBe(30);
 
       await button(page, 'All questions').click();
-      await button(page.getByRole('dialog'), new RegExp(`^Question ${statements.findIndex(({ figure }) => figure) + 1},`)).click();
+      await button(
+        page.getByRole('dialog'),
+        new RegExp(`^Question ${statements.findIndex(({ figure }) => figure) + 1},`),
+      ).click();
       const figure = questionCard(page).locator('img');
       await expect.poll(() => figure.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
 

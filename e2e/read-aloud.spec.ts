@@ -23,7 +23,11 @@ async function showGerman(page: Page, student: Account, bank: BankFiles) {
 
 const heard = (page: Page) => page.evaluate(() => (window as any).heard);
 
-test('acceptance 5: German is shown and read, once voices arrive, and reading stops with the question', async ({ page, student, bank }) => {
+test('acceptance 5: German is shown and read, once voices arrive, and reading stops with the question', async ({
+  page,
+  student,
+  bank,
+}) => {
   await page.addInitScript(() => {
     const calls: unknown[] = [];
     const synthesis = {

@@ -17,11 +17,24 @@ async function openOn(page: Page, student: Account, bank: BankFiles, statement: 
   expect(await openStatements(page, bank)).toEqual([statement]);
 }
 
-test('the longest statement with a figure leaves True and False in view, at any size', async ({ page, student, bank }) => {
-  const [longest] = bank.ofCategory('B').filter(({ figure }) => figure).sort((a, b) => b.it.length - a.it.length);
+test('the longest statement with a figure leaves True and False in view, at any size', async ({
+  page,
+  student,
+  bank,
+}) => {
+  const [longest] = bank
+    .ofCategory('B')
+    .filter(({ figure }) => figure)
+    .sort((a, b) => b.it.length - a.it.length);
   await openOn(page, student, bank, longest!);
   await field(page, 'Question language').selectOption('en');
-  for (const [width, height, textSize] of [[390, 844, '100%'], [1280, 800, '100%'], [320, 568, '100%'], [390, 844, '200%'], [320, 568, '200%']] as const) {
+  for (const [width, height, textSize] of [
+    [390, 844, '100%'],
+    [1280, 800, '100%'],
+    [320, 568, '100%'],
+    [390, 844, '200%'],
+    [320, 568, '200%'],
+  ] as const) {
     await page.setViewportSize({ width, height });
     await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
     for (const control of [answerCard(page, true), answerCard(page, false), button(page, 'Finish').last()]) {
@@ -51,7 +64,11 @@ test('a missing translation falls back with a note', async ({ page, student, ban
 test.describe('on the sample', () => {
   test.use({ sampleBank: true });
 
-  test('an aid is labelled, runs right to left over the official text, and is remembered', async ({ page, student, bank }) => {
+  test('an aid is labelled, runs right to left over the official text, and is remembered', async ({
+    page,
+    student,
+    bank,
+  }) => {
     await signIn(page, student);
     await tile(page, 'Simulation').click();
     const [first] = await openStatements(page, bank);

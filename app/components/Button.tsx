@@ -26,19 +26,22 @@ interface Props {
   small?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** See `Tappable`. */
+  eager?: boolean;
   /** For a label that makes sense only beside its row, such as "Cancel". */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, onPress, look = 'main', icon, iconAfter, small, disabled, busy, spokenLabel, style } = props;
+  const { label, onPress, look = 'main', icon, iconAfter, small, disabled, busy, eager, spokenLabel, style } = props;
   const { fill, ink } = LOOKS[look];
   return (
     <Tappable
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
+      eager={eager}
       onPress={onPress}
       style={[
         styles.pill,

@@ -14,7 +14,7 @@ interface Props {
   title: string;
   message: string;
   tone?: 'primary' | 'success' | 'danger';
-  confirm: { label: string; onPress: () => void; busy?: boolean };
+  confirm: { label: string; onPress: () => void; busy?: boolean; eager?: boolean };
   /** Takes the place of Cancel. */
   other?: { label: string; onPress: () => void };
   onClose: () => void;

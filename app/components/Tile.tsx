@@ -13,14 +13,17 @@ interface Props {
   title: string;
   note: string;
   count?: number;
+  /** See `Tappable`. */
+  eager?: boolean;
   onPress: () => void;
   disabled?: boolean;
 }
 
-export function Tile({ icon, title, note, count, onPress, disabled }: Props): ReactNode {
+export function Tile({ icon, title, note, count, eager, onPress, disabled }: Props): ReactNode {
   const { short, largeText } = useScreenSize();
   return (
     <Tappable
+      eager={eager}
       disabled={disabled}
       onPress={onPress}
       style={[

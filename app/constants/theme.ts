@@ -79,6 +79,8 @@ export const shadows = { card: '0 4px 12px #0000000D', floating: '0 6px 16px #00
 
 export const opacity = { pressed: 0.7, disabled: 0.5 } as const;
 
+export const ICON_FONT = 'ionicons';
+
 export const weights = { prose: 'Jakarta500', emphasis: 'Jakarta700', heading: 'Jakarta800' } as const;
 
 /** Font size, line height and weight. */

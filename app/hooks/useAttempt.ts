@@ -1,21 +1,28 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import type { Attempt } from '@quiz/core/quiz/attempt';
+import { finishQuiz } from '@quiz/core/quiz/openQuiz';
 import { useDesk } from '../context/DeskContext';
 
-/** A finished attempt: undefined while it is read, null if this device does not have it. */
+/**
+ * A finished attempt: undefined while it is read, null if this device does not have it. Results is built unseen while
+ * Finish asks for confirmation, and until it shows, it gets the open quiz as it would end now.
+ */
 export function useAttempt(id: string): Attempt | null | undefined {
-  const { study } = useDesk();
-  const [read, setRead] = useState<{ id: string; attempt: Attempt | null } | null>(() => {
-    const attempt = study.store.getState().finished?.attempt;
-    return attempt?.id === id ? { id, attempt } : null;
-  });
-  const settled = read?.id === id;
+  const { study, device } = useDesk();
+  const unseen = !useIsFocused();
+  const open = useStore(study.store, (state) => (unseen && state.open?.id === id ? state.open : null));
+  const foreseen = useMemo(() => open && finishQuiz(open, null, device.now()), [open, device]);
+  const latest = useStore(study.store, ({ finished }) => (finished?.attempt.id === id ? finished.attempt : null));
+  const [read, setRead] = useState<{ id: string; attempt: Attempt | null } | null>(null);
+  const attempt = latest ?? foreseen ?? (read?.id === id ? read.attempt : undefined);
   useEffect(() => {
-    if (settled) return;
+    if (attempt !== undefined) return;
     study.journal.readAttempts([id]).then(
-      ([attempt = null]) => setRead({ id, attempt }),
+      ([stored = null]) => setRead({ id, attempt: stored }),
       () => setRead({ id, attempt: null }),
     );
-  }, [study, id, settled]);
-  return settled ? read.attempt : undefined;
+  }, [study, id, attempt]);
+  return attempt;
 }

@@ -1,32 +1,27 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import type { Question } from '@quiz/core/bank/question';
-import { CARD_SIZE } from '@quiz/core/quiz/attempt';
-import { countQuestions, drawSimulation } from '@quiz/core/quiz/draw';
-import { useDesk, useEdition, useUser } from '../context/DeskContext';
-import { READ_AHEAD_DELAY_MS } from './useReadyQuestions';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { CardPlan } from '@quiz/core/quiz/openQuiz';
+import { useDesk } from '../context/DeskContext';
 import { useQuizLanguage } from './useQuizLanguage';
+import { READ_AHEAD_DELAY_MS } from './useReadyQuestions';
 
-/** Draws the next simulation and reads it from the device while the student is still looking at Home. */
-export function useNextSimulation(): { size: number; take(): Question[] } {
+/** While the student looks at Home, draws the next simulation, reads it from the device and builds the runner unseen. */
+export function useNextSimulation(): () => CardPlan {
   const desk = useDesk();
-  const topics = useEdition().questions.topicsOf(useUser().category);
+  const navigation = useNavigation();
   const { needed } = useQuizLanguage();
-  const drawn = useRef<Question[] | null>(null);
   useFocusEffect(
     useCallback(() => {
-      const drawing = setTimeout(() => {
-        drawn.current = drawSimulation(topics, Math.random);
-        desk.readAhead(drawn.current, needed);
+      let wanted = true;
+      const preparing = setTimeout(async () => {
+        await desk.readAhead(desk.nextSimulation().questions.slice(0, 1), needed);
+        if (wanted) navigation.preload('Runner');
       }, READ_AHEAD_DELAY_MS);
       return () => {
-        clearTimeout(drawing);
-        drawn.current = null;
+        wanted = false;
+        clearTimeout(preparing);
       };
-    }, [desk, topics, needed]),
+    }, [desk, navigation, needed]),
   );
-  return {
-    size: Math.min(CARD_SIZE, countQuestions(topics)),
-    take: () => drawn.current ?? drawSimulation(topics, Math.random),
-  };
+  return () => desk.nextSimulation();
 }

@@ -11,7 +11,7 @@ export function useReadyQuestions(questions: readonly Question[]): void {
   const desk = useDesk();
   const { needed } = useQuizLanguage();
   useEffect(() => {
-    const reading = setTimeout(() => desk.readAhead(questions, needed), READ_AHEAD_DELAY_MS);
+    const reading = setTimeout(() => void desk.readAhead(questions, needed), READ_AHEAD_DELAY_MS);
     return () => clearTimeout(reading);
   }, [desk, questions, needed]);
 }

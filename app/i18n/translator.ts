@@ -45,7 +45,8 @@ export function translatorFor(language: InterfaceLanguage): Translator {
   return Object.assign(translate, {
     language,
     has: (key: string): key is Entry => key in dictionary,
-    number: (value: number) => value.toLocaleString(LOCALES[language], { maximumFractionDigits: 1 }),
+    // Intl's first number format takes tens of milliseconds, and Home needs one.
+    number: (value: number) => String(Math.round(value * 10) / 10).replace('.', language === 'en' ? '.' : ','),
     dateTime(instant: number | string, options = DAY_AND_TIME) {
       // Making a format costs far more than using one.
       const name = JSON.stringify(options);

@@ -27,7 +27,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
           const current = position === state.index;
           const open = (): void => navigation.navigate(name);
           return (
-            <Tappable key={route.key} role="tab" aria-selected={current} onPress={open} style={styles.tab}>
+            <Tappable key={route.key} eager role="tab" aria-selected={current} onPress={open} style={styles.tab}>
               <View style={[styles.pill, current && styles.currentPill]}>
                 <Icon name={ICONS[name]} color={current ? 'onColor' : 'supporting'} />
               </View>

@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SignedIn, User } from '@quiz/core/accounts/user';
 import type { ProfileChange } from '@quiz/core/accounts/schemas';
 import type { Question } from '@quiz/core/bank/question';
+import type { QuestionsByTopic } from '@quiz/core/bank/QuestionIndex';
 import type { Language } from '@quiz/core/languages';
-import { openCard, type CardPlan } from '@quiz/core/quiz/openQuiz';
+import { drawSimulation } from '@quiz/core/quiz/draw';
+import { openCard, type CardPlan, type OpenQuiz } from '@quiz/core/quiz/openQuiz';
 import { DEFAULT_SIMULATION_MINUTES, type SimulationMinutes } from '@quiz/core/quiz/timer';
 import type { Account } from './account/Account';
 import type { Api } from './api/client';
@@ -40,6 +42,7 @@ export class Desk {
   readonly bank: Bank;
   readonly figures: Figures;
   readonly copies: ServerCopies;
+  private drawn?: { topics: QuestionsByTopic; plan: CardPlan };
   private stops: (() => void)[] = [];
 
   constructor(
@@ -98,20 +101,30 @@ export class Desk {
   }
 
   /** Reads words and figures from the device before they are shown. A failure is met again by whoever needs them. */
-  readAhead(questions: readonly Question[], languages: readonly Language[]): void {
-    const { edition } = this.bank.store.getState();
-    edition?.loadTexts(questions, languages).catch(() => undefined);
-    for (const { imageKey } of questions) if (imageKey) void this.figures.load(imageKey);
+  async readAhead(questions: readonly Question[], languages: readonly Language[]): Promise<void> {
+    const figures = questions.map(({ imageKey }) => imageKey && this.figures.load(imageKey));
+    await Promise.allSettled([this.bank.store.getState().edition?.loadTexts(questions, languages), ...figures]);
+  }
+
+  /** The same draw until it is started, so that it can be read ahead. */
+  nextSimulation(): CardPlan {
+    const topics = this.bank.store.getState().edition?.questions.topicsOf(this.user.getState().category) ?? new Map();
+    if (this.drawn?.topics !== topics) {
+      this.drawn = { topics, plan: { mode: 'simulation', questions: drawSimulation(topics, Math.random) } };
+    }
+    return this.drawn.plan;
+  }
+
+  /** The quiz that this card would open now. */
+  quizFor(plan: CardPlan): OpenQuiz {
+    const bankVersion = this.bank.store.getState().edition?.manifest.bankVersion ?? '';
+    const { simulationMinutes } = this.choices.store.getState();
+    return openCard(plan, { id: this.device.newId(), bankVersion, now: this.device.now(), simulationMinutes });
   }
 
   startCard(plan: CardPlan): void {
-    const { edition } = this.bank.store.getState();
-    if (!edition || plan.questions.length === 0) return;
-    const { simulationMinutes } = this.choices.store.getState();
-    const { bankVersion } = edition.manifest;
-    this.study.start(
-      openCard(plan, { id: this.device.newId(), bankVersion, now: this.device.now(), simulationMinutes }),
-    );
+    if (plan === this.drawn?.plan) this.drawn = undefined;
+    this.study.start(this.quizFor(plan));
   }
 
   /** Tries to send what is left, and says how many attempts the server still lacks. */

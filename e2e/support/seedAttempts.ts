@@ -18,7 +18,10 @@ const HOUR_MS = 3_600_000;
 export async function seedAttempts({ api }: Account, cards: readonly SeededCard[]): Promise<void> {
   const { bankVersion } = await api.get<BankManifest>('/bank');
   const attempts = cards.map(({ mode = 'subject', wrong, right = [] }, n): AnsweredCard => {
-    const answers = [...wrong.map(({ id, correct }) => [id, !correct]), ...right.map(({ id, correct }) => [id, correct])];
+    const answers = [
+      ...wrong.map(({ id, correct }) => [id, !correct]),
+      ...right.map(({ id, correct }) => [id, correct]),
+    ];
     const startedAt = Date.now() - (cards.length - n) * HOUR_MS;
     return {
       id: randomUUID(),

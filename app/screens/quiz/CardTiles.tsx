@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { drawErrors, pendingErrors } from '@quiz/core/quiz/draw';
+import { CARD_SIZE } from '@quiz/core/quiz/attempt';
+import { countQuestions, drawErrors, pendingErrors } from '@quiz/core/quiz/draw';
 import { OpenQuizChoice } from '../../components/OpenQuizChoice';
 import { Tile, TileGrid } from '../../components/Tile';
 import { useDesk, useEdition, useUser } from '../../context/DeskContext';
@@ -18,21 +19,27 @@ export function CardTiles(): ReactNode {
   const { category } = useUser();
   const minutes = useStore(useDesk().choices.store, (choices) => choices.simulationMinutes);
   const starter = useCardStarter();
-  const simulation = useNextSimulation();
+  const nextSimulation = useNextSimulation();
   const current = useHistory();
   const pending = useMemo(
     () => pendingErrors(current.history.progress.values(), questions, category),
     [current, questions, category],
   );
-  const topics = questions.topicsOf(category).size;
+  const pools = questions.topicsOf(category);
+  const topics = pools.size;
   return (
     <TileGrid>
       <Tile
+        eager
         icon="timer-outline"
         title={t('mode.simulation')}
-        note={topics > 0 ? t('tile.simulation', { count: simulation.size, minutes }) : t('tile.noQuestions')}
+        note={
+          topics > 0
+            ? t('tile.simulation', { count: Math.min(CARD_SIZE, countQuestions(pools)), minutes })
+            : t('tile.noQuestions')
+        }
         disabled={topics === 0}
-        onPress={() => starter.start({ mode: 'simulation', questions: simulation.take() })}
+        onPress={() => starter.start(nextSimulation())}
       />
       <Tile
         icon="albums-outline"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tallySimulations } from '@quiz/core/history/stats';
@@ -7,24 +6,20 @@ import { BankNotice } from '../../components/BankNotice';
 import { NumberCard } from '../../components/NumberCard';
 import { Page } from '../../components/page/Page';
 import { SampleTag } from '../../components/SampleTag';
-import { Section } from '../../components/Section';
 import { space } from '../../constants/theme';
 import { useUser } from '../../context/DeskContext';
 import { useCountedAttempts } from '../../hooks/useHistory';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTranslation } from '../../hooks/useTranslation';
-import { AttemptRow } from './AttemptRow';
 import { CardTiles } from './CardTiles';
+import { LatestAttempts } from './LatestAttempts';
 import { ResumeCard } from './ResumeCard';
 import { SaveNotice } from './SaveNotice';
 import { SyncNotice } from './SyncNotice';
 import { TimedOutNotice } from './TimedOutNotice';
 
-const LATEST_ATTEMPTS = 3;
-
 export function QuizScreen(): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
   const { displayName, category } = useUser();
   const { short } = useScreenSize();
   const attempts = useCountedAttempts();
@@ -57,19 +52,7 @@ export function QuizScreen(): ReactNode {
       <CardTiles />
       {short ? tally : null}
       <SyncNotice />
-      {attempts.length > 0 ? (
-        <Section
-          title={t('home.latest')}
-          link={{ label: t('home.all'), onPress: () => navigation.navigate('Attempts') }}
-        >
-          {attempts
-            .slice(-LATEST_ATTEMPTS)
-            .reverse()
-            .map((attempt) => (
-              <AttemptRow key={attempt.id} attempt={attempt} />
-            ))}
-        </Section>
-      ) : null}
+      <LatestAttempts attempts={attempts} />
     </Page>
   );
 }

@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { Question } from '@quiz/core/bank/question';
 import type { Attempt } from '@quiz/core/quiz/attempt';
 import { wrongAnswers, type MarkedAnswer } from '@quiz/core/quiz/grading';
@@ -19,12 +20,14 @@ import { ResultSummary } from './ResultSummary';
 export function ResultsScreen(): ReactNode {
   const t = useTranslation();
   const attempt = useAttempt(useRouteParams<'Results'>().attemptId);
+  const [shown, setShown] = useState(false);
+  useFocusEffect(useCallback(() => setShown(true), []));
   const solid = attempt && tones[describeOutcome(attempt.passed, attempt.errors, t).tone].solid;
   return (
     <Page title={t('results.title')} bandColor={!solid || solid === 'primary' ? 'band' : solid}>
       {attempt === null ? <EmptyState icon="clipboard-outline" message={t('results.missing')} /> : null}
       {attempt ? <ResultSummary attempt={attempt} /> : null}
-      {attempt?.errors ? <WrongQuestions attempt={attempt} /> : null}
+      {attempt?.errors && shown ? <WrongQuestions attempt={attempt} /> : null}
     </Page>
   );
 }

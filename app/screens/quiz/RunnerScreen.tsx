@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import type { OpenQuiz } from '@quiz/core/quiz/openQuiz';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { PageFrame } from '../../components/page/PageFrame';
 import { useDesk, useEdition } from '../../context/DeskContext';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useKeys } from '../../hooks/useKeys';
 import { useReadyQuestions } from '../../hooks/useReadyQuestions';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -11,41 +11,24 @@ import { FinishConfirmation } from './runner/FinishConfirmation';
 import { Paging } from './runner/Paging';
 import { PositionBar } from './runner/PositionBar';
 import { QuestionPane } from './runner/QuestionPane';
-import { createQuizView, QuizViewContext } from './runner/quizView';
+import { createQuizView, QuizViewContext, useQuiz, useQuizView } from './runner/quizView';
 import { TimerBadge } from './runner/TimerBadge';
+import { useLeavingWhenOver } from './runner/useLeavingWhenOver';
 
-/** Shows the quiz that is open, and leaves when it ends, whether here, by the timer or in another tab. */
+/** Home mounts this ahead, unseen. It is then built in the background, so that Home stays quick to the touch. */
 export function RunnerScreen(): ReactNode {
+  const desk = useDesk();
   const navigation = useNavigation();
-  const { study } = useDesk();
-  const [quiz] = useState(() => study.store.getState().open);
-  useEffect(() => {
-    let left = false;
-    const leaveIfOver = (): void => {
-      const { open, finished } = study.store.getState();
-      if (left || (quiz && open?.id === quiz.id)) return;
-      left = true;
-      const attemptId = quiz?.id ?? (finished?.timedOut ? finished.attempt.id : '');
-      if (study.history.attempts.has(attemptId)) navigation.dispatch(StackActions.replace('Results', { attemptId }));
-      else navigation.dispatch(StackActions.popToTop());
-    };
-    // At launch, the navigator takes no action until its own effects have run.
-    const atLaunch = setTimeout(leaveIfOver);
-    const stop = study.store.subscribe(leaveIfOver);
-    return () => {
-      clearTimeout(atLaunch);
-      stop();
-    };
-  }, [study, quiz, navigation]);
-  return quiz ? <Runner quiz={quiz} /> : null;
+  const [view] = useState(() => createQuizView(desk));
+  const [wantedAtOnce] = useState(navigation.isFocused);
+  const painted = useAfterPaint();
+  useLeavingWhenOver();
+  return <QuizViewContext value={view}>{wantedAtOnce || painted ? <Runner /> : null}</QuizViewContext>;
 }
 
-function Runner({ quiz }: { quiz: OpenQuiz }): ReactNode {
+const Runner = memo(function Runner(): ReactNode {
   const t = useTranslation();
-  const desk = useDesk();
-  const { questions } = useEdition();
-  const [view] = useState(() => createQuizView(desk, quiz));
-  useReadyQuestions(useMemo(() => quiz.questionIds.flatMap((id) => questions.get(id) ?? []), [quiz, questions]));
+  const view = useQuizView();
   const answerTrue = (): void => view.answer(true);
   useKeys({
     // True, vero or vrai, wahr.
@@ -56,22 +39,25 @@ function Runner({ quiz }: { quiz: OpenQuiz }): ReactNode {
     arrowright: () => view.step(1),
     arrowleft: () => view.step(-1),
   });
-  return (
-    <QuizViewContext value={view}>
-      <PageFrame
-        title={t(`mode.${quiz.mode}`)}
-        bandRight={quiz.limitMs === null ? null : <TimerBadge />}
-        footer={
-          <>
-            <AnswerCards />
-            <Paging />
-          </>
-        }
-      >
-        <PositionBar />
-        <QuestionPane />
-      </PageFrame>
-      <FinishConfirmation />
-    </QuizViewContext>
+  const footer = (
+    <>
+      <AnswerCards />
+      <Paging />
+    </>
   );
+  return (
+    <PageFrame title={t(`mode.${useQuiz(({ mode }) => mode)}`)} bandRight={<TimerBadge />} footer={footer}>
+      <PositionBar />
+      <QuestionPane />
+      <FinishConfirmation />
+      <ReadAhead />
+    </PageFrame>
+  );
+});
+
+function ReadAhead(): ReactNode {
+  const { questions } = useEdition();
+  const ids = useQuiz(({ questionIds }) => questionIds);
+  useReadyQuestions(useMemo(() => ids.flatMap((id) => questions.get(id) ?? []), [ids, questions]));
+  return null;
 }

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { useDesk } from '../../context/DeskContext';
 import { useStoreInView } from '../../hooks/useStoreInView';
@@ -21,8 +22,8 @@ export function TimedOutNotice(): ReactNode {
 export function TimedOutLine({ attemptId }: { attemptId: string }): ReactNode {
   const t = useTranslation();
   const { study } = useDesk();
-  const [{ finished }] = useState(study.store.getState);
-  useEffect(() => study.noteResultSeen(attemptId), [study, attemptId]);
-  if (!finished?.timedOut || finished.attempt.id !== attemptId) return null;
+  const timedOut = useStore(study.store, ({ finished }) => finished?.timedOut && finished.attempt.id === attemptId);
+  useFocusEffect(useCallback(() => () => study.noteResultSeen(attemptId), [study, attemptId]));
+  if (!timedOut) return null;
   return <Notice tone="warning" icon="timer-outline" title={t('home.timedOut')} />;
 }

@@ -11,7 +11,8 @@ import { unreachable } from '../api/failure';
 import type { Device, Row } from '../device/types';
 import { hashOfBytes, hashOfText, PART_PREFIX, partKey } from './storedBank';
 
-const PARALLEL_TRANSFERS = 6;
+/** Enough to keep the link full, and few enough that replies do not all arrive, to be stored, at the very end. */
+const PARALLEL_TRANSFERS = 3;
 /** Text travels at about a fifth of its size; this weighs it against figures on the progress bar. */
 const TEXT_COMPRESSION = 5;
 /** A pack with fewer figures missing than this is cheaper to fetch a figure at a time. */
@@ -19,7 +20,8 @@ const PACK_WORTH_FETCHING = 0.5;
 
 export interface Transfer {
   bytes: number;
-  run(api: Api): Promise<void>;
+  /** Gives the step that checks and stores the reply. */
+  fetch(api: Api): Promise<() => Promise<void>>;
 }
 
 export function partListsOf(manifest: BankManifest): PartRef[][] {
@@ -30,23 +32,17 @@ function sizeOf(refs: readonly (PartRef | FigureRef)[]): number {
   return refs.reduce((sum, [, bytes]) => sum + bytes, 0);
 }
 
-function partsTransfer(device: Device, parts: readonly PartRef[]): Transfer {
-  const hashes = parts.map(([hash]) => hash);
-  return {
-    bytes: sizeOf(parts) / TEXT_COMPRESSION,
-    async run(api) {
-      const texts = await api.call<string[]>('POST', '/bank/parts', { hashes }, { timeout: TRANSFER_TIMEOUT_MS });
-      const checked = await Promise.all(
-        hashes.map(async (hash, n): Promise<Row[]> => {
-          const text = texts[n] ?? '';
-          return (await hashOfText(device, text)) === hash ? [[partKey(hash), text]] : [];
-        }),
-      );
-      const sound = checked.flat();
-      await device.rows.write(sound);
-      if (sound.length < hashes.length) throw unreachable();
-    },
-  };
+/** Stores each part that matches its hash. */
+async function storeParts(device: Device, hashes: readonly string[], texts: readonly string[]): Promise<void> {
+  const checked = await Promise.all(
+    hashes.map(async (hash, n): Promise<Row[]> => {
+      const text = texts[n] ?? '';
+      return (await hashOfText(device, text)) === hash ? [[partKey(hash), text]] : [];
+    }),
+  );
+  const sound = checked.flat();
+  await device.rows.write(sound);
+  if (sound.length < hashes.length) throw unreachable();
 }
 
 /** Stores each figure that matches its hash, so even a truncated reply leaves less to fetch. */
@@ -62,6 +58,27 @@ async function storeFigures(device: Device, figures: readonly FigureRef[], bytes
     }),
   );
   if (stored.includes(false)) throw unreachable();
+}
+
+function partsTransfer(device: Device, parts: readonly PartRef[]): Transfer {
+  const hashes = parts.map(([hash]) => hash);
+  return {
+    bytes: sizeOf(parts) / TEXT_COMPRESSION,
+    async fetch(api) {
+      const texts = await api.call<string[]>('POST', '/bank/parts', { hashes }, { timeout: TRANSFER_TIMEOUT_MS });
+      return () => storeParts(device, hashes, texts);
+    },
+  };
+}
+
+function figuresTransfer(device: Device, path: string, figures: readonly FigureRef[]): Transfer {
+  return {
+    bytes: sizeOf(figures),
+    async fetch(api) {
+      const bytes = await api.bytes(path);
+      return () => storeFigures(device, figures, bytes);
+    },
+  };
 }
 
 export async function downloadFigure(device: Device, api: Api, imageKey: string): Promise<void> {
@@ -80,28 +97,33 @@ export async function planDownload(device: Device, manifest: BankManifest, afres
     .map((parts) => partsTransfer(device, parts));
   const figures = manifest.packs.flatMap(({ hash, figures: packed }): Transfer[] => {
     const missing = packed.filter(([imageKey]) => !held.has(imageKey));
-    if (missing.length < packed.length * PACK_WORTH_FETCHING) {
-      return missing.map(([imageKey, bytes]) => ({ bytes, run: (api) => downloadFigure(device, api, imageKey) }));
-    }
-    const run = async (api: Api): Promise<void> => storeFigures(device, packed, await api.bytes(`/bank/packs/${hash}`));
-    return [{ bytes: sizeOf(packed), run }];
+    if (missing.length >= packed.length * PACK_WORTH_FETCHING)
+      return [figuresTransfer(device, `/bank/packs/${hash}`, packed)];
+    return missing.map((figure) => figuresTransfer(device, `/media/${figure[0]}`, [figure]));
   });
   return [...texts, ...figures];
 }
 
-/** After a failure no new transfer starts, but those under way finish, so that a retry has less to do. */
+/**
+ * Replies are stored while the next ones travel. After a failure no new transfer starts, but those under way finish,
+ * so that a retry has less to do.
+ */
 export async function runDownload(api: Api, plan: Transfer[], onProgress: (fraction: number) => void): Promise<void> {
   const total = plan.reduce((sum, { bytes }) => sum + bytes, 0);
   const waiting = [...plan];
+  const storing: Promise<unknown>[] = [];
   const errors: unknown[] = [];
+  const noteError = (error: unknown): number => errors.push(error);
   let done = 0;
   const work = async (): Promise<void> => {
     for (let next = waiting.shift(); next && errors.length === 0; next = waiting.shift()) {
-      await next.run(api);
+      const store = await next.fetch(api);
+      storing.push(store().catch(noteError));
       done += next.bytes;
       onProgress(done / total);
     }
   };
-  await Promise.all(Array.from({ length: PARALLEL_TRANSFERS }, () => work().catch((error) => errors.push(error))));
+  await Promise.all(Array.from({ length: PARALLEL_TRANSFERS }, () => work().catch(noteError)));
+  await Promise.all(storing);
   if (errors.length > 0) throw errors[0];
 }

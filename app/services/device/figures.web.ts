@@ -1,7 +1,8 @@
 import type { FigureStore } from './types';
 
 const FOLDER = '/figures/';
-const open = (): Promise<Cache> => caches.open('figures');
+let cache: Promise<Cache> | undefined;
+const open = (): Promise<Cache> => (cache ??= caches.open('figures'));
 
 export const figures: FigureStore = {
   keys: async () => (await (await open()).keys()).map(({ url }) => new URL(url).pathname.slice(FOLDER.length)),

@@ -41,6 +41,7 @@ function AnswerCard({ value }: { value: boolean }): ReactNode {
   const { icon, ink, note } = LOOKS[look];
   return (
     <Tappable
+      eager
       role="radio"
       aria-checked={look !== 'idle' && look !== 'missed'}
       onPress={() => answer(value)}

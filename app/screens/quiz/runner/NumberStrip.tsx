@@ -1,9 +1,10 @@
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
 import { useAfterPaint } from '../../../hooks/useAfterPaint';
 import { NumberSquare } from './NumberSquare';
-import { useQuizView } from './quizView';
+import { useQuiz, useQuizView } from './quizView';
 
 const STEP = sizes.numberSquare + space.sm;
 const SQUARES_BEFORE_CURRENT = 2;
@@ -16,27 +17,30 @@ export const NumberStrip = memo(function NumberStrip(): ReactNode {
 function Squares(): ReactNode {
   const view = useQuizView();
   const { study } = view.desk;
+  const length = useQuiz(({ questionIds }) => questionIds.length);
   const scroller = useRef<ScrollView>(null);
   const pick = useCallback((position: number) => study.goTo(position), [study]);
-  useEffect(() => {
-    let following: ReturnType<typeof setTimeout>;
-    const follow = (animated: boolean): void => {
-      const x = Math.max(0, view.quiz().position - SQUARES_BEFORE_CURRENT) * STEP;
-      clearTimeout(following);
-      // Scrolling measures the page, so it waits until the new question is drawn.
-      following = setTimeout(() => scroller.current?.scrollTo({ x, animated }), 50);
-    };
-    follow(false);
-    const stop = study.store.subscribe((now, before) => now.open?.position !== before.open?.position && follow(true));
-    return () => {
-      clearTimeout(following);
-      stop();
-    };
-  }, [study, view]);
+  useFocusEffect(
+    useCallback(() => {
+      let following: ReturnType<typeof setTimeout>;
+      const follow = (animated: boolean): void => {
+        const x = Math.max(0, view.quiz().position - SQUARES_BEFORE_CURRENT) * STEP;
+        clearTimeout(following);
+        // Scrolling measures the page, so it waits until the new question is drawn.
+        following = setTimeout(() => scroller.current?.scrollTo({ x, animated }), 50);
+      };
+      follow(false);
+      const stop = study.store.subscribe((now, before) => now.open?.position !== before.open?.position && follow(true));
+      return () => {
+        clearTimeout(following);
+        stop();
+      };
+    }, [study, view]),
+  );
   return (
     <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.squares}>
-      {view.quiz().questionIds.map((id, position) => (
-        <NumberSquare key={id} position={position} onPick={pick} />
+      {Array.from({ length }, (_, position) => (
+        <NumberSquare key={position} position={position} onPick={pick} />
       ))}
     </ScrollView>
   );

@@ -14,6 +14,7 @@ export function Paging(): ReactNode {
   return (
     <ButtonPair>
       <Button
+        eager
         small={short}
         look="quiet"
         icon="arrow-back"
@@ -23,6 +24,7 @@ export function Paging(): ReactNode {
       />
       {last ? (
         <Button
+          eager
           small={short}
           look="success"
           iconAfter="flag-outline"
@@ -31,6 +33,7 @@ export function Paging(): ReactNode {
         />
       ) : (
         <Button
+          eager
           small={short}
           look="forward"
           iconAfter="arrow-forward"

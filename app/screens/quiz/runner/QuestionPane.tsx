@@ -18,7 +18,7 @@ import { useQuiz, useQuizView } from './quizView';
 
 export function QuestionPane(): ReactNode {
   const t = useTranslation();
-  const untimed = useQuizView().quiz().limitMs === null;
+  const untimed = useQuiz(({ limitMs }) => limitMs === null);
   return (
     <QuestionScroller>
       <SaveNotice />

@@ -5,12 +5,13 @@ import { formatDuration, timeLeft, WARNING_MS } from '@quiz/core/quiz/timer';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { colors, radii, sizes, space } from '../../../constants/theme';
-import { useDesk } from '../../../context/DeskContext';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { useQuizView } from './quizView';
 
 export function TimerBadge(): ReactNode {
   const t = useTranslation();
-  const left = useStore(useDesk().study.store, ({ timer }) => timer && timeLeft(timer));
+  const { desk, quiz } = useQuizView();
+  const left = useStore(desk.study.store, ({ timer }) => (timer ? timeLeft(timer) : quiz().limitMs));
   const urgent = left !== null && left <= WARNING_MS;
   const label = t(urgent ? 'runner.lastMinutes' : 'runner.timeLeft');
   useEffect(() => {

@@ -6,7 +6,7 @@ import type { Desk } from '../../../services/Desk';
 /** The runner's hold on its quiz. Each part reads only the value that it draws, so a tap redraws little. */
 export interface QuizView {
   desk: Desk;
-  /** The quiz as it stands, or as it last stood while the runner slides away. */
+  /** The open quiz. Before there is one, the likely next; after it, how it last stood while the runner slides away. */
   quiz(): OpenQuiz;
   confirming: StoreApi<boolean>;
   answer(given: boolean): void;
@@ -14,15 +14,11 @@ export interface QuizView {
   askToFinish(): void;
 }
 
-export function createQuizView(desk: Desk, started: OpenQuiz): QuizView {
+export function createQuizView(desk: Desk): QuizView {
   const { study, choices } = desk;
   const confirming = createStore<boolean>(() => false);
-  let latest = started;
-  function quiz(): OpenQuiz {
-    const { open } = study.store.getState();
-    if (open?.id === started.id) latest = open;
-    return latest;
-  }
+  let latest = study.store.getState().open ?? desk.quizFor(desk.nextSimulation());
+  const quiz = (): OpenQuiz => (latest = study.store.getState().open ?? latest);
   return {
     desk,
     quiz,

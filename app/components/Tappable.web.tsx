@@ -1,0 +1,62 @@
+import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { opacity } from '../constants/theme';
+import type { TappableProps } from './Tappable';
+
+/** How far a finger may slide and still tap. */
+const SLOP = 10;
+
+let touched: { control: EventTarget; x: number; y: number } | null = null;
+
+function showPress({ currentTarget, clientX, clientY }: PointerEvent<HTMLElement>): void {
+  currentTarget.style.opacity = String(opacity.pressed);
+  touched = { control: currentTarget, x: clientX, y: clientY };
+}
+
+function endPress({ currentTarget }: PointerEvent<HTMLElement>): void {
+  currentTarget.style.opacity = '';
+}
+
+function isTap({ pointerType, currentTarget, clientX, clientY }: PointerEvent<HTMLElement>): boolean {
+  if (pointerType !== 'touch' || touched?.control !== currentTarget) return false;
+  return Math.hypot(clientX - touched.x, clientY - touched.y) <= SLOP;
+}
+
+/** Pressable draws itself again for every hover, focus and press; this leaves those to the browser. */
+export function Tappable({ role = 'button', style, eager, disabled, onPress, ...rest }: TappableProps): ReactNode {
+  const events = {
+    onPointerDown: showPress,
+    onPointerCancel: endPress,
+    onPointerLeave: endPress,
+    onPointerUp(event: PointerEvent<HTMLElement>): void {
+      endPress(event);
+      if (!eager || !isTap(event)) return;
+      // The click that follows would land on whatever this tap has put under the finger.
+      event.target.addEventListener('touchend', (end) => end.preventDefault(), { once: true });
+      onPress();
+    },
+    onClick(event: MouseEvent): void {
+      event.stopPropagation();
+      onPress();
+    },
+    onKeyDown(event: KeyboardEvent): void {
+      // A button turns these keys into a click by itself.
+      if (role === 'button' || event.target !== event.currentTarget || ![' ', 'Enter'].includes(event.key)) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <View
+      role={role}
+      aria-disabled={disabled}
+      tabIndex={disabled ? -1 : 0}
+      style={[!disabled && styles.live, style]}
+      // React Native's types describe the phone's events, not the browser's.
+      {...(disabled ? null : (events as unknown as ViewProps))}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ live: { cursor: 'pointer', userSelect: 'none' } });
