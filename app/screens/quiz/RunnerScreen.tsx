@@ -28,6 +28,34 @@ export function RunnerScreen(): ReactNode {
 
 const Runner = memo(function Runner(): ReactNode {
   const t = useTranslation();
+  const footer = (
+    <>
+      <AnswerCards />
+      <Paging />
+    </>
+  );
+  return (
+    <>
+      {' '}
+      <PageFrame title={t(`mode.${useQuiz(({ mode }) => mode)}`)} bandRight={<TimerBadge />} footer={footer}>
+        <PositionBar />
+        <QuestionPane />
+      </PageFrame>
+      <FinishConfirmation />
+      <Shortcuts />
+      <ReadAhead />
+    </>
+  );
+});
+
+function ReadAhead(): ReactNode {
+  const { questions } = useEdition();
+  const ids = useQuiz(({ questionIds }) => questionIds);
+  useReadyQuestions(useMemo(() => ids.flatMap((id) => questions.get(id) ?? []), [ids, questions]));
+  return null;
+}
+
+function Shortcuts(): ReactNode {
   const view = useQuizView();
   const answerTrue = (): void => view.answer(true);
   useKeys({
@@ -39,25 +67,5 @@ const Runner = memo(function Runner(): ReactNode {
     arrowright: () => view.step(1),
     arrowleft: () => view.step(-1),
   });
-  const footer = (
-    <>
-      <AnswerCards />
-      <Paging />
-    </>
-  );
-  return (
-    <PageFrame title={t(`mode.${useQuiz(({ mode }) => mode)}`)} bandRight={<TimerBadge />} footer={footer}>
-      <PositionBar />
-      <QuestionPane />
-      <FinishConfirmation />
-      <ReadAhead />
-    </PageFrame>
-  );
-});
-
-function ReadAhead(): ReactNode {
-  const { questions } = useEdition();
-  const ids = useQuiz(({ questionIds }) => questionIds);
-  useReadyQuestions(useMemo(() => ids.flatMap((id) => questions.get(id) ?? []), [ids, questions]));
   return null;
 }
