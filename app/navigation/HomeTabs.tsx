@@ -5,6 +5,7 @@ import { lazily } from '../components/lazily';
 import { useUser } from '../context/DeskContext';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { QuizScreen } from '../screens/quiz/QuizScreen';
+import { teacherScreen } from './sheetRoutes';
 import { TabCapsule } from './TabCapsule';
 import type { TabParams } from './types';
 
@@ -23,11 +24,11 @@ export const TABS: Record<Role, { name: keyof TabParams; screen: ComponentType }
   teacher: [
     {
       name: 'Students',
-      screen: lazily(async () => (await import('../screens/teacher/StudentsScreen')).StudentsScreen),
+      screen: teacherScreen('StudentsScreen'),
     },
     {
       name: 'Sheets',
-      screen: lazily(async () => (await import('../screens/sheet/SchoolSheetsScreen')).SchoolSheetsScreen),
+      screen: teacherScreen('SchoolSheetsScreen'),
     },
     {
       name: 'School',

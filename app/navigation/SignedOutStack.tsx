@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useShell } from '../context/ShellContext';
 import { JoinScreen } from '../screens/account/JoinScreen';
 import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { clearNotifications } from '../services/notifications/notifier';
 import { RouteStack } from './RouteStack';
 import type { RouteEntry } from './types';
 
@@ -20,5 +21,7 @@ export function SignedOutStack(): ReactNode {
     if (shell.builtInServer) return ROUTES;
     return shell.server ? [...ROUTES, SERVER_ROUTE] : [SERVER_ROUTE, ...ROUTES];
   });
+  // Whichever way a sign-in ended, its reminders must not go on sounding.
+  useEffect(clearNotifications, []);
   return <RouteStack routes={routes} />;
 }

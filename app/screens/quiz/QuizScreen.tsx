@@ -11,6 +11,7 @@ import { useUser } from '../../context/DeskContext';
 import { useCountedAttempts } from '../../hooks/useHistory';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTranslation } from '../../hooks/useTranslation';
+import { LazySchoolAlerts } from '../school/LazySchoolAlerts';
 import { CardTiles } from './CardTiles';
 import { LatestAttempts } from './LatestAttempts';
 import { ResumeCard } from './ResumeCard';
@@ -51,6 +52,7 @@ export function QuizScreen(): ReactNode {
       {short ? null : tally}
       <CardTiles />
       {short ? tally : null}
+      <LazySchoolAlerts />
       <SyncNotice />
       <LatestAttempts attempts={attempts} />
     </Page>
