@@ -15,10 +15,12 @@
       #root {
         height: 100%;
       }
+      html {
+        /* In the middle of a quiz, a pull must not reload the page and a swipe must not go back. */
+        overscroll-behavior: none;
+      }
       body {
         overflow: hidden;
-        /* A pull at the top of a list must not reload the page in the middle of a quiz. */
-        overscroll-behavior: none;
         background: #f3f5fa;
       }
       #root {
