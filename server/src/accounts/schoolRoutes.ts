@@ -1,8 +1,9 @@
 import type { StudentSummary } from '@quiz/core/accounts/replies';
 import type { FastifyInstance } from 'fastify';
-import { lastSimulationsByStudent } from '../attempts/summary';
+import { lastSimulationsOf } from '../attempts/summary';
 import type { Context } from '../context';
 import { allow, callerOf } from '../http/guards';
+import { limitOf } from '../http/listLimit';
 import { issueResetCode } from './credentials';
 import { removeStudent } from './removal';
 import { readSchool, replaceInviteCode } from './schools';
@@ -26,10 +27,14 @@ export function schoolRoutes(app: FastifyInstance, context: Context): void {
   app.get('/students', allow('teacher'), async (request): Promise<StudentSummary[]> => {
     const { schoolId } = callerOf(request);
     const students = await selectUsers(db).where('schoolId', '=', schoolId).where('role', '=', 'student').execute();
-    const simulations = await lastSimulationsByStudent(context, schoolId);
-    return students
+    const listed = students
       .sort((a, b) => byName(a.displayName, b.displayName) || byName(a.username, b.username))
-      .map((student) => ({ ...toUser(student), lastSimulations: simulations.get(student.id) ?? [] }));
+      .slice(0, limitOf(request));
+    const simulations = await lastSimulationsOf(
+      context,
+      listed.map(({ id }) => id),
+    );
+    return listed.map((student) => ({ ...toUser(student), lastSimulations: simulations.get(student.id) ?? [] }));
   });
 
   app.post<StudentPath>('/students/:id/reset-code', allow('teacher'), async (request) => {

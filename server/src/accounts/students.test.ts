@@ -11,6 +11,7 @@ import { dumpTables } from '../testing/dump';
 import { fillSchool } from '../testing/fillSchool';
 import { TEST_PASSWORD } from '../testing/people';
 import { startTestServer } from '../testing/server';
+import { findAccount } from './users';
 
 let server, school, sample;
 
@@ -45,6 +46,7 @@ test('students are listed by name, each with the five latest simulations', async
     expect.objectContaining({ displayName: 'élia', lastSimulations: [] }),
     { ...zeno, lastSimulations: byDay.slice(2).reverse().map(summaryOf) },
   ]);
+  expect((await server.call(school.teacher, 'GET /students?limit=1')).json()).toMatchObject([{ displayName: 'élia' }]);
 });
 
 test('each attempt is graded by its own edition, and those on the sample leave the list', async () => {
@@ -69,9 +71,12 @@ test.each([
 ])('an account deleted by %s leaves no trace in any table', async (_who, remove) => {
   const student = await school.addStudent();
   await fillSchool(server, school.teacher, student);
+  const { shortId } = await findAccount(server.context.db, student.username);
   const mentions = async () =>
     Object.entries(await dumpTables(server.context.db))
-      .filter(([, rows]) => rows.some((row) => row.includes(student.id) || row.includes(student.username)))
+      .filter(([, rows]) =>
+        rows.some((row) => [student.id, student.username, shortId].some((mark) => row.includes(mark))),
+      )
       .map(([table]) => table);
   expect(await mentions()).toEqual(expect.arrayContaining(['users', 'attempts', 'progress', 'knownAddresses']));
   expect((await remove(student)).statusCode).toBe(204);

@@ -5,6 +5,8 @@ export interface AccountTables {
   schools: { id: string; name: string; timeZone: string; inviteCode: string };
   users: {
     id: string;
+    /** Stands for `id` in tables whose rows are smaller than a UUID. */
+    shortId: number;
     schoolId: string;
     role: Role;
     username: string;

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { normalizeUsername } from '@quiz/core/accounts/schemas';
 import type { Category, Role, User } from '@quiz/core/accounts/user';
 import type { SelectQueryBuilder } from 'kysely';
@@ -54,7 +54,14 @@ export async function createUser(db: Database, user: NewUser): Promise<User> {
   const username = normalizeUsername(user.username);
   const created = await db
     .insertInto('users')
-    .values({ ...user, id: randomUUID(), username, displayName: user.displayName.trim(), language: 'it' })
+    .values({
+      ...user,
+      id: randomUUID(),
+      shortId: randomInt(2 ** 47),
+      username,
+      displayName: user.displayName.trim(),
+      language: 'it',
+    })
     .onConflict((conflict) => conflict.column('username').doNothing())
     .returning('id')
     .executeTakeFirst();

@@ -1,6 +1,6 @@
 import type { Database } from '../database/tables';
 import type { Saved } from './save';
-import type { AttemptRow, ProgressRow } from './tables';
+import type { AttemptRow, Head, ProgressRow } from './tables';
 
 export const ATTEMPTS_PER_PAGE = 200;
 export const RECORDS_PER_PAGE = 2000;
@@ -12,11 +12,15 @@ export interface Changes {
   position: number;
 }
 
-async function readRows(db: Database, position: number, { after }: Saved): Promise<[AttemptRow[], ProgressRow[]]> {
+async function readRows(
+  db: Database,
+  position: number,
+  { userId, shortId }: Head,
+): Promise<[AttemptRow[], ProgressRow[]]> {
   const attempts = await db
     .selectFrom('attempts')
     .selectAll()
-    .where('userId', '=', after.userId)
+    .where('userId', '=', userId)
     .where('seq', '>', position)
     .orderBy('seq')
     .limit(ATTEMPTS_PER_PAGE + 1)
@@ -24,7 +28,7 @@ async function readRows(db: Database, position: number, { after }: Saved): Promi
   const records = await db
     .selectFrom('progress')
     .selectAll()
-    .where('userId', '=', after.userId)
+    .where('shortId', '=', shortId)
     .where('seq', '>', position)
     .where('wrongCount', '>', 0)
     .orderBy('seq')
@@ -33,13 +37,14 @@ async function readRows(db: Database, position: number, { after }: Saved): Promi
   return [attempts, records];
 }
 
-function ownRows({ newAttempts, changedProgress }: Saved): [AttemptRow[], ProgressRow[]] {
-  return [newAttempts, changedProgress.filter(({ wrongCount }) => wrongCount > 0).sort((a, b) => a.seq - b.seq)];
+function ownRows({ newAttempts, changedRecords }: Saved): [AttemptRow[], ProgressRow[]] {
+  return [newAttempts, changedRecords.toSorted((a, b) => a.seq - b.seq)];
 }
 
 /** The next page past `position`. A device that was up to date needs only what it has just changed, so nothing is read. */
 export async function changesSince(db: Database, position: number, saved: Saved): Promise<Changes> {
-  const [attempts, records] = position === saved.before.seq ? ownRows(saved) : await readRows(db, position, saved);
+  const [attempts, records] =
+    position === saved.before.seq ? ownRows(saved) : await readRows(db, position, saved.before);
   const firstLeftOut = Math.min(
     attempts[ATTEMPTS_PER_PAGE]?.seq ?? Infinity,
     records[RECORDS_PER_PAGE]?.seq ?? Infinity,

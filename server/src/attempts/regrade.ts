@@ -1,7 +1,7 @@
 import type { Attempt } from '@quiz/core/quiz/attempt';
 import { gradeCard, toAnswerKey } from '@quiz/core/quiz/grading';
 import type { RejectionCode, SyncReply } from '@quiz/core/sync/protocol';
-import { answeredCardSchema } from '@quiz/core/sync/schemas';
+import { isAnsweredCard } from '@quiz/core/sync/schemas';
 import type { Catalog } from '../bank/catalog';
 
 /** What the sender said of an attempt; none of it is believed. */
@@ -15,8 +15,7 @@ export interface Regraded {
 }
 
 async function regradeOne(catalog: Catalog, claim: Claim): Promise<Attempt | RejectionCode> {
-  const finished = (claim?.state ?? 'finished') === 'finished';
-  if (!finished || !answeredCardSchema.isValidSync(claim, { strict: true })) return 'invalid_attempt';
+  if (!isAnsweredCard(claim)) return 'invalid_attempt';
   const edition = await catalog.edition(claim.bankVersion);
   if (!edition) return 'unknown_bank';
   const correctAnswers = claim.questionIds.map((id) => edition.questions.get(id)?.correct);

@@ -29,11 +29,8 @@ async function sync(context: Context, userId: string, body: UncheckedBody): Prom
   refuseLongList(body, 'errorRecords', MAX_RECORDS_PER_SYNC);
   const { attempts: claims = [], errorRecords = [], cursor } = validate(syncRequestSchema, body);
   const { attempts, rejected, agreedIds } = await regrade(catalogOf(context), claims);
-  const progress = errorRecords.map((record) =>
-    fromErrorRecord({ ...record, lastCorrectAt: record.lastCorrectAt ?? null }),
-  );
 
-  const saved = await saveUpload(context, { userId, attempts, progress });
+  const saved = await saveUpload(context, { userId, attempts, progress: errorRecords.map(fromErrorRecord) });
 
   const position = cursor ? await positionOf(context.db, cursor, saved.before) : 0;
   const changes = await changesSince(context.db, position ?? 0, saved);

@@ -48,9 +48,9 @@ export function fromAttemptRow(row: AttemptRow): Attempt {
   return gradeCard({ ...row, questionIds, answers: Object.fromEntries(answers) }, row.answerKey);
 }
 
-export function toProgressRow(progress: Progress, userId: string, seq: number): ProgressRow {
+export function toProgressRow(progress: Progress, shortId: number, seq: number): ProgressRow {
   const [questionId, wrongCount, lastWrongAt, lastCorrectAt] = progress;
-  return { userId, seq, questionId, wrongCount, lastWrongAt, lastCorrectAt };
+  return { shortId, seq, questionId, wrongCount, lastWrongAt, lastCorrectAt };
 }
 
 export function fromProgressRow({ questionId, wrongCount, lastWrongAt, lastCorrectAt }: ProgressRow): Progress {

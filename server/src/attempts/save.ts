@@ -9,7 +9,7 @@ import type { Database, Tables } from '../database/tables';
 import { unauthorized } from '../http/failure';
 import { toAttemptRow, toProgressRow } from './rows';
 import { insertAttempts, insertPoints, mergeProgressRows, readHeads } from './statements';
-import type { AttemptRow, ProgressRow, SyncPoint } from './tables';
+import type { AttemptRow, Head, ProgressRow, SyncPoint } from './tables';
 
 export interface Upload {
   userId: string;
@@ -18,10 +18,10 @@ export interface Upload {
 }
 
 export interface Saved {
-  before: SyncPoint;
+  before: Head;
   after: SyncPoint;
   newAttempts: AttemptRow[];
-  changedProgress: ProgressRow[];
+  changedRecords: ProgressRow[];
   /** Attempt ids that another user holds. */
   takenIds: string[];
 }
@@ -59,10 +59,11 @@ function progressToSave({ upload, newAttempts }: Saving): Progress[] {
 }
 
 async function saveProgress(db: Database, savings: Map<string, Saving>): Promise<void> {
-  const rows = [...savings].flatMap(([userId, saving]) =>
-    progressToSave(saving).map((progress) => toProgressRow(progress, userId, ++saving.lastSeq)),
+  const byShortId = new Map([...savings.values()].map((saving) => [saving.before.shortId, saving]));
+  const rows = [...byShortId].flatMap(([shortId, saving]) =>
+    progressToSave(saving).map((progress) => toProgressRow(progress, shortId, ++saving.lastSeq)),
   );
-  for (const row of await mergeProgressRows(db, rows)) savings.get(row.userId)?.changedProgress.push(row);
+  for (const row of await mergeProgressRows(db, rows)) byShortId.get(row.shortId)?.changedRecords.push(row);
 }
 
 /** One upload a user. Numbers are taken under the user's lock, so they commit in order and no cursor passes one. */
@@ -80,7 +81,7 @@ async function saveTogether(transaction: Transaction<Tables>, uploads: Upload[])
       after: head,
       lastSeq: head.seq,
       newAttempts: [],
-      changedProgress: [],
+      changedRecords: [],
       takenIds: [],
     };
     savings.set(upload.userId, saving);
@@ -90,7 +91,7 @@ async function saveTogether(transaction: Transaction<Tables>, uploads: Upload[])
   await saveProgress(transaction, savings);
 
   const changed = [...savings.values()].filter(
-    (saving) => saving.newAttempts.length + saving.changedProgress.length > 0,
+    (saving) => saving.newAttempts.length + saving.changedRecords.length > 0,
   );
   for (const saving of changed) {
     saving.after = { userId: saving.upload.userId, seq: saving.lastSeq, tag: randomUUID().slice(0, 8) };

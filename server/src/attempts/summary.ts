@@ -13,19 +13,21 @@ async function holdsRealBank(context: Context): Promise<boolean> {
 }
 
 /** Attempts on the sample count only while the sample is the bank. */
-export async function lastSimulationsByStudent(
+export async function lastSimulationsOf(
   context: Context,
-  schoolId: string,
+  studentIds: string[],
 ): Promise<Map<string, SimulationSummary[]>> {
   const latestIds = sql`
     select id from attempts
-    where "userId" = users.id and mode = 'simulation' and sample <= ${(await holdsRealBank(context)) ? 0 : 1}
+    where "userId" = student.value and mode = 'simulation' and sample <= ${(await holdsRealBank(context)) ? 0 : 1}
     order by "finishedAtMs" desc limit ${SIMULATIONS_IN_SUMMARY}`;
   // Each database needs its own wording to read five index entries a student, and not every attempt.
-  const isLatest = isSqlite(context.db) ? sql`in (${latestIds})` : sql`= any(array(${latestIds}))`;
+  const [each, isLatest] = isSqlite(context.db)
+    ? [sql`json_each`, sql`in (${latestIds})`]
+    : [sql`jsonb_array_elements_text`, sql`= any(array(${latestIds}))`];
   const { rows } = await sql<Pick<AttemptRow, 'id' | 'userId' | 'finishedAt' | 'errors'>>`
-    select latest.id, "userId", "finishedAt", errors from users cross join attempts as latest
-    where users."schoolId" = ${schoolId} and latest.id ${isLatest}
+    select latest.id, "userId", "finishedAt", errors from ${each}(${JSON.stringify(studentIds)}) as student
+    cross join attempts as latest where latest.id ${isLatest}
     order by "finishedAtMs" desc`.execute(context.db);
 
   const byStudent = new Map<string, SimulationSummary[]>();

@@ -23,7 +23,9 @@ export interface AttemptRow extends Sequenced {
   finishedAtMs: number;
 }
 
-export interface ProgressRow extends Sequenced {
+export interface ProgressRow extends Pick<Sequenced, 'seq'> {
+  /** The user's. */
+  shortId: number;
   questionId: string;
   wrongCount: number;
   lastWrongAt: number;
@@ -34,6 +36,9 @@ export interface ProgressRow extends Sequenced {
 export interface SyncPoint extends Sequenced {
   tag: string;
 }
+
+/** A user's latest point. */
+export type Head = SyncPoint & Pick<ProgressRow, 'shortId'>;
 
 export interface AttemptTables {
   attempts: AttemptRow;

@@ -26,6 +26,10 @@ function connect(file: string): SqliteDatabase {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
+  // A sync rewrites many pages: these spare each a copy to a temporary file, and most a checkpoint of its own.
+  connection.pragma('temp_store = MEMORY');
+  connection.pragma('wal_autocheckpoint = 8000');
   const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,
     memoMethod: (text: string) => connection.prepare(text),

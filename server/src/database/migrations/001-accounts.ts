@@ -13,6 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('users')
     .addColumn('id', 'text', (column) => column.primaryKey())
     .addColumn('schoolId', 'text', (column) => column.notNull().references('schools.id'))
+    .addColumn('shortId', 'bigint', (column) => column.notNull().unique())
     .addColumn('role', 'text', (column) => column.notNull())
     .addColumn('username', 'text', (column) => column.notNull().unique())
     .addColumn('displayName', 'text', (column) => column.notNull())

@@ -33,12 +33,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .where(sql.ref('mode'), '=', 'simulation')
     .execute();
 
-  await tableOfUser('progress')
+  await db.schema
+    .createTable('progress')
+    .addColumn('shortId', 'bigint', (column) => column.notNull().references('users.shortId').onDelete('cascade'))
+    .addColumn('seq', 'bigint', (column) => column.notNull())
     .addColumn('questionId', 'text', (column) => column.notNull())
     .addColumn('wrongCount', 'bigint', (column) => column.notNull())
     .addColumn('lastWrongAt', 'bigint', (column) => column.notNull())
     .addColumn('lastCorrectAt', 'bigint', (column) => column.notNull())
-    .addPrimaryKeyConstraint('progressKey', ['userId', 'questionId'])
+    .addPrimaryKeyConstraint('progressKey', ['shortId', 'questionId'])
     .modifyEnd(compact)
     .execute();
 
