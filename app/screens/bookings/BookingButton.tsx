@@ -20,7 +20,7 @@ export function BookingButton({ step, of, booker, disabled, onPress }: Props): R
   return (
     <Button
       small
-      look={step === 'book' ? 'main' : 'quiet'}
+      look={step === 'book' && !disabled ? 'main' : 'quiet'}
       label={t(`booking.${step}`)}
       spokenLabel={t(`booking.${step}At`, { when: dayAndTime(of.startsAt) })}
       busy={busy}

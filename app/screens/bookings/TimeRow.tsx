@@ -12,6 +12,7 @@ interface Props extends Omit<ComponentProps<typeof Row>, 'title'> {
 
 /** A row whose title is a session's or slot's hours. */
 export function TimeRow({ of, withDay, ...row }: Props): ReactNode {
-  const { time, dayAndTime } = useSchoolTime();
-  return <Row title={`${(withDay ? dayAndTime : time)(of.startsAt)}–${time(endOf(of))}`} {...row} />;
+  const { day, time } = useSchoolTime();
+  const hours = `${time(of.startsAt)}–${time(endOf(of))}`;
+  return <Row title={withDay ? `${day(of.startsAt)}\n${hours}` : hours} {...row} />;
 }

@@ -7,9 +7,6 @@ import { useServerAction } from '../../hooks/useServerAction';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SheetNotice } from '../sheet/SheetNotice';
 
-/** More would push the tiles out of view. Closing one brings up the next. */
-const NEWS_AT_ONCE = 2;
-
 function isSchoolsDoing(event: BookingEvent): boolean {
   return event === 'moved' || event === 'cancelledBySchool';
 }
@@ -40,15 +37,15 @@ export function SchoolAlerts(): ReactNode {
   const own = news.filter(
     ({ event, booking }) => !isSchoolsDoing(event) && !dueSoon.some(({ id }) => id === booking.id),
   );
+  // More than one would push the tiles out of view. Closing it brings up the next.
+  const [first] = [...bySchool, ...own];
   return (
     <>
       <SheetNotice />
       {dueSoon.map(({ id, message }) => (
         <Notice key={id} tone="success" icon="alarm-outline" title={message.title} detail={message.body} />
       ))}
-      {[...bySchool, ...own].slice(0, NEWS_AT_ONCE).map((notice) => (
-        <News key={notice.id} notice={notice} offline={offline} />
-      ))}
+      {first ? <News key={first.id} notice={first} offline={offline} /> : null}
     </>
   );
 }

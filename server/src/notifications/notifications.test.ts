@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { changeTimetable } from '../bookings/timetable';
 import { SOURCE_CLI, startProcess } from '../testing/process';
 import { startTestServer } from '../testing/server';
 import { createTestStore } from '../testing/store';
@@ -60,8 +59,11 @@ test('jobs that run at the same moment send each reminder once', async () => {
 test('two server processes on one database send each reminder once', async () => {
   const students = await addClass(10);
   const serve = () => Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
-  // On PostgreSQL both first jobs queue behind this lock, and so meet however far apart the processes start.
-  const processes = await (store.settings.databaseUrl ? changeTimetable(server.context, school.id, serve) : serve());
+  // On PostgreSQL both first jobs wait for these rows, and so meet however far apart the processes start.
+  const serveWhileHeld = (db) => db.updateTable('slots').set({ reminded: 0 }).execute().then(serve);
+  const processes = await (store.settings.databaseUrl
+    ? server.context.db.transaction().execute(serveWhileHeld)
+    : serve());
   try {
     await expect.poll(() => inboxOf(server, students[0]), { timeout: 20_000 }).toContain('slot reminder');
   } finally {

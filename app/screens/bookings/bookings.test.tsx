@@ -1,0 +1,97 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addSession, addSlot, hoursAhead } from '../../../e2e/support/timetable';
+import { SAMPLE_BANK_DIR } from '../../../scripts/lib/paths';
+import { notificationCentre as centre } from '../../testing/fakes/notifications';
+import { launchApp, press, relaunchApp, signIn, type, withServer } from '../../testing/phoneApp';
+
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
+
+const DAY_MS = 86_400_000;
+const world = withServer(SAMPLE_BANK_DIR);
+const reminderTimes = () => centre.scheduled.map(({ date }) => new Date(date + DAY_MS).toISOString());
+const expectRemindersFor = (...starts: string[]) => waitFor(() => expect(reminderTimes()).toEqual(starts));
+
+beforeEach(centre.reset);
+
+test('a booking is announced and its reminder scheduled, until it is cancelled', async () => {
+  const { startsAt } = await addSlot(world.school, hoursAhead(48));
+  launchApp();
+  await signIn(await world.school.addStudent());
+  await press('School', 'tab');
+  await press(/^Driving lessons/);
+  await screen.findByText('Available slots');
+  expect(centre.prompts).toBe(0);
+
+  await press(/^Book /);
+  await expectRemindersFor(startsAt);
+  expect(centre.scheduled[0]?.title).toBe('Driving lesson coming up');
+  await press(/^Cancel /);
+  await press('Cancel lesson');
+  await expectRemindersFor();
+  await waitFor(() => expect(centre.shown).toEqual(['Driving lesson booked', 'Driving lesson cancelled']));
+  expect(centre.prompts).toBe(1);
+});
+
+test("reminders follow the school's changes from the Quiz tab, and end at sign-out", async () => {
+  const student = await world.school.addStudent();
+  const session = await addSession(world.school, hoursAhead(48), 5, student);
+  launchApp();
+  await signIn(student);
+  await expectRemindersFor(session.startsAt);
+  await waitFor(() => expect(centre.shown).toEqual(['Theory seat booked']));
+
+  const startsAt = hoursAhead(72);
+  await world.school.teacher.api.send('PUT', `/sessions/${session.id}`, { ...session, startsAt });
+  relaunchApp();
+  await expectRemindersFor(startsAt);
+  await waitFor(() => expect(centre.shown).toEqual(['Theory seat booked', 'Your theory session has a new time']));
+
+  const lesson = await addSlot(world.school, hoursAhead(96), student);
+  act(() => centre.listeners.forEach((receive) => receive()));
+  await expectRemindersFor(startsAt, lesson.startsAt);
+
+  await press('Profile', 'tab');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+  await waitFor(() => expect([centre.scheduled, centre.shown]).toEqual([[], []]));
+});
+
+test('a sign-in that the school ended leaves no reminder', async () => {
+  const student = await world.school.addStudent();
+  const { startsAt } = await addSlot(world.school, hoursAhead(48), student);
+  launchApp();
+  await signIn(student);
+  await expectRemindersFor(startsAt);
+  await world.school.teacher.api.send('DELETE', `/students/${student.user.id}`);
+  relaunchApp();
+  await expectRemindersFor();
+});
+
+test('with permission refused, reminders show in the app and the student is not asked again', async () => {
+  centre.userAgrees = false;
+  const student = await world.school.addStudent();
+  await addSlot(world.school, hoursAhead(20), student);
+  await addSlot(world.school, hoursAhead(48), student);
+  launchApp();
+  await signIn(student);
+  await screen.findByText('Driving lesson coming up');
+  await waitFor(() => expect(centre.prompts).toBe(1));
+  relaunchApp();
+  await press('Close');
+  await waitFor(() => expect(screen.queryByText('Driving lesson booked')).toBeNull());
+  expect(screen.getByText('Driving lesson coming up')).toBeTruthy();
+  expect(centre).toMatchObject({ prompts: 1, scheduled: [], shown: [] });
+});
+
+test('a teacher adds a session', async () => {
+  launchApp();
+  await signIn(world.school.teacher);
+  await press('School', 'tab');
+  await press(/^Theory sessions/);
+  await press('New session');
+  await type('Seats', '8');
+  await press('Save');
+  await screen.findByText('18:00–19:00');
+  expect(await world.school.teacher.api.get('/sessions')).toMatchObject([{ capacity: 8, durationMin: 60 }]);
+});

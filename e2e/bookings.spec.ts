@@ -1,0 +1,178 @@
+import type { Locator, Page } from '@playwright/test';
+import type { DrivingSlot, TheorySession } from '@quiz/core/bookings/records';
+import { button, field, openTab, shown, signIn, tile } from './pages/entry';
+import { readRows } from './pages/deviceRows';
+import { expectAccessible } from './support/accessibility';
+import { goOffline, goOnline } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { addSession, addSlot, hoursAhead } from './support/timetable';
+
+test.use({ sampleBank: true });
+
+const bookButtons = (page: Page): Locator => button(page, /^Book .+/);
+const cancelButtons = (page: Page): Locator => button(page, /^Cancel \w+,? \d/);
+const confirm = (page: Page, name: string): Promise<void> => button(page.getByRole('dialog'), name).click();
+
+async function openTile(page: Page, title: string): Promise<void> {
+  await openTab(page, 'School');
+  await tile(page, title).click();
+}
+
+/** The last Sunday of a month of next year: the clocks change on it in March and October. */
+function lastSundayOf(month: number): string {
+  const day = new Date(Date.UTC(new Date().getUTCFullYear() + 1, month, 0));
+  day.setUTCDate(day.getUTCDate() - day.getUTCDay());
+  return day.toISOString().slice(0, 10);
+}
+
+test('check 8: a full session is greyed out, and a forced booking is refused', async ({ page, school, student }) => {
+  const classmate = await school.addStudent();
+  const full = await addSession(school, hoursAhead(48), 1, classmate);
+  const filling = await addSession(school, hoursAhead(96), 1);
+  await signIn(page, student);
+  await openTile(page, 'Theory booking');
+
+  await expect(shown(page, 'Full')).toBeVisible();
+  await expect(bookButtons(page).first()).toBeDisabled();
+  await expect(bookButtons(page).first()).toHaveCSS('opacity', '0.5');
+  expect((await student.api.send('POST', `/sessions/${full.id}/book`)).status).toBe(409);
+
+  // A page that is out of date forces the attempt too.
+  await classmate.api.post(`/sessions/${filling.id}/book`);
+  await bookButtons(page).last().click();
+  await expect(shown(page, 'This session is full. Choose another.')).toBeVisible();
+  await expect(shown(page, 'Full')).toHaveCount(2);
+  await expectAccessible(page);
+  const sessions = await school.teacher.api.get<TheorySession[]>('/sessions');
+  expect(sessions.map(({ bookedBy }) => bookedBy)).toEqual([[classmate.user.id], [classmate.user.id]]);
+});
+
+test('check 9: cancelling a lesson 20 hours away says to contact the school', async ({ page, school, student }) => {
+  await addSlot(school, hoursAhead(20));
+  await signIn(page, student);
+  await openTile(page, 'Driving lessons');
+  await bookButtons(page).click();
+  await expect(page.getByRole('dialog')).toContainText('you cannot cancel it');
+  await confirm(page, 'Book');
+
+  await cancelButtons(page).click();
+  await expect(shown(page, 'Contact your school to cancel')).toBeVisible();
+  await expect(cancelButtons(page)).toBeVisible();
+  await expectAccessible(page);
+  expect(await school.teacher.api.get('/slots')).toMatchObject([{ state: 'booked', studentId: student.user.id }]);
+
+  await page.goto('/');
+  await expect(shown(page, 'Driving lesson coming up')).toBeVisible();
+});
+
+test('a student holds two lessons at most, and reads them offline', async ({ page, school, student }) => {
+  for (const hours of [48, 50, 72]) await addSlot(school, hoursAhead(hours));
+  await signIn(page, student);
+  await openTile(page, 'Driving lessons');
+  for (const held of [1, 2]) {
+    await bookButtons(page).first().click();
+    await expect(cancelButtons(page)).toHaveCount(held);
+  }
+  await expect(bookButtons(page)).toBeDisabled();
+
+  await cancelButtons(page).first().click();
+  await confirm(page, 'Cancel lesson');
+  await expect(bookButtons(page).last()).toBeEnabled();
+  await expect(bookButtons(page)).toHaveCount(2);
+
+  const storedSlots = async (list: string): Promise<number> =>
+    String(await readRows(page, `/slots/${list}`)).split('teacherId').length - 1;
+  await expect.poll(() => Promise.all(['upcoming', 'open'].map(storedSlots))).toEqual([1, 2]);
+  await goOffline(page);
+  await page.reload();
+  await expect(shown(page, 'offline')).toBeVisible();
+  await expect(cancelButtons(page)).toBeDisabled();
+  await expect(bookButtons(page).first()).toBeDisabled();
+  await goOnline(page);
+  await expect(cancelButtons(page)).toBeEnabled();
+});
+
+test('a session goes from teacher to student, who hears of its changes', async ({
+  page,
+  school,
+  student,
+  openDevice,
+}) => {
+  const desk = await openDevice();
+  await signIn(desk, school.teacher);
+  await openTile(desk, 'Theory sessions');
+  await button(desk, 'New session').click();
+  await field(desk, 'Seats').fill('0');
+  await button(desk, 'Save').click();
+  await expect(shown(desk, 'Enter a whole number from 1 to 500.')).toBeVisible();
+  await expectAccessible(desk);
+  await field(desk, 'Date').fill(lastSundayOf(1));
+  await field(desk, 'Seats').fill('3');
+  await button(desk, 'Save').click();
+  await expect(tile(desk, '18:00–19:00')).toContainText('0 of 3');
+  await expectAccessible(desk);
+
+  await signIn(page, student);
+  await openTile(page, 'Theory booking');
+  await bookButtons(page).click();
+  await expect(shown(page, 'Booked · 2 seats left')).toBeVisible();
+  await cancelButtons(page).click();
+  await expect(shown(page, '3 seats left')).toBeVisible();
+  await bookButtons(page).click();
+  await expect(cancelButtons(page)).toBeVisible();
+
+  await tile(desk, '18:00–19:00').click();
+  await expect(shown(desk, 'Giulia Rossi')).toBeVisible();
+  await expectAccessible(desk);
+  await field(desk, 'Start time').fill('19:30');
+  await button(desk, 'Save').click();
+  await expect(tile(desk, '19:30–20:30')).toContainText('1 of 3');
+  await page.goto('/');
+  await expect(page.getByRole('status').filter({ hasText: 'Your theory session has a new time' })).toContainText(
+    '19:30',
+  );
+
+  await tile(desk, '19:30–20:30').click();
+  await button(desk, 'Remove').click();
+  await confirm(desk, 'Remove');
+  await expect(shown(desk, /^No sessions are planned/)).toBeVisible();
+  await openTab(page, 'School');
+  await expect(shown(page, 'Your school cancelled your theory seat').last()).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Close').click();
+  await expect(page.getByText('Your school cancelled')).toHaveCount(0);
+});
+
+test("slots on clock-change days follow the school's clock, from a device abroad", async ({
+  school,
+  student,
+  openDevice,
+}) => {
+  const desk = await openDevice({ timezoneId: 'America/Los_Angeles' });
+  const [spring, autumn] = [lastSundayOf(3), lastSundayOf(10)];
+  async function save(date: string, time: string): Promise<void> {
+    await field(desk, 'Date').fill(date);
+    await field(desk, 'Start time').fill(time);
+    await button(desk, 'Save').click();
+  }
+  await signIn(desk, school.teacher);
+  await openTile(desk, 'Driving slots');
+  await button(desk, 'New slot').click();
+  await save(spring, '02:30');
+  await expect(shown(desk, 'The clocks go forward that day and skip this time.')).toBeVisible();
+  await save(spring, '09:00');
+  await button(desk, 'New slot').click();
+  await save(spring, '09:30');
+  await expect(shown(desk, 'This overlaps another slot of the same teacher.')).toBeVisible();
+  await save(autumn, '09:00');
+  await expect(button(desk, /^09:00–10:00/)).toHaveCount(2);
+  const slots = await school.teacher.api.get<DrivingSlot[]>('/slots');
+  expect(slots.map(({ startsAt }) => startsAt)).toEqual([`${spring}T07:00:00.000Z`, `${autumn}T08:00:00.000Z`]);
+
+  await student.api.post(`/slots/${slots[0]?.id}/book`);
+  await tile(desk, '09:00–10:00').click();
+  await button(desk, 'Cancel booking of Giulia Rossi').click();
+  await confirm(desk, 'Cancel booking');
+  await expect(shown(desk, 'Nobody has booked.')).toBeVisible();
+  await expectAccessible(desk);
+});
