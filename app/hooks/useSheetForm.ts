@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import type { StudentSummary } from '@quiz/core/accounts/replies';
-import { dayIn } from '@quiz/core/sheets/day';
+import { wallTimeOf } from '@quiz/core/bookings/wallTime';
 import { entryOf, rowsOfDraft, type SheetDraft, type ShownRow } from '@quiz/core/sheets/draft';
 import { newSheetSchema, type SheetContext } from '@quiz/core/sheets/schemas';
 import { faultOfRow, findRival, type SheetEntry, type SheetSummary } from '@quiz/core/sheets/sheet';
@@ -39,7 +39,11 @@ export function useSheetForm(draft: SheetDraft): SheetForm {
   const sheets = useSheetSummaries();
   const { rows, entry, today } = useMemo(() => {
     const rows = rowsOfDraft(draft, questions);
-    return { rows, entry: entryOf({ ...draft.entry, wrong: rows }), today: dayIn(timeZone, desk.device.now()) };
+    return {
+      rows,
+      entry: entryOf({ ...draft.entry, wrong: rows }),
+      today: wallTimeOf(desk.device.now(), timeZone).date,
+    };
   }, [draft, questions, timeZone, desk]);
   const { trigger, formState } = useForm<SheetEntry, SheetContext>({
     resolver: yupResolver(newSheetSchema) as unknown as Resolver<SheetEntry, SheetContext>,

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
 import type { User } from '@quiz/core/accounts/user';
-import { dayIn } from '@quiz/core/sheets/day';
+import { wallTimeOf } from '@quiz/core/bookings/wallTime';
 import { entryOf, holdsWork, type SheetDraft } from '@quiz/core/sheets/draft';
 import type { Sheet, SheetEntry } from '@quiz/core/sheets/sheet';
 import { useDesk, useUser } from '../context/DeskContext';
@@ -51,7 +51,7 @@ export function useSheetOpener(): SheetOpener {
     record: (student) =>
       open(
         ({ entry, original }) => !original && entry.studentId === student?.id,
-        () => begin({ entry: blank(dayIn(timeZone, desk.device.now()), student) }),
+        () => begin({ entry: blank(wallTimeOf(desk.device.now(), timeZone).date, student) }),
       ),
     correct: (sheet) =>
       open(

@@ -1,4 +1,4 @@
-import { dayIn } from '@quiz/core/sheets/day';
+import { wallTimeOf } from '@quiz/core/bookings/wallTime';
 import { correctionSchema, newSheetSchema, withdrawalSchema, type SheetContext } from '@quiz/core/sheets/schemas';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -19,7 +19,7 @@ const SHEET_BODY = { ...allow('teacher'), bodyLimit: 16_384 };
 export function sheetRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
   const atSchool = (request: FastifyRequest): SheetContext => ({
-    today: dayIn(callerOf(request).timeZone, context.now()),
+    today: wallTimeOf(context.now(), callerOf(request).timeZone).date,
   });
 
   app.get('/sheets', allow('signedIn'), (request) => listSheets(db, callerOf(request), limitOf(request)));
