@@ -9,7 +9,7 @@ const CHECKED_FOR_TWINS = 60;
 
 export interface QuestionSearch {
   findings: Findings;
-  /** How many hits have the very words of the first, itself included. */
+  /** With how many figures the very words of the first hit were found. */
   twins: number;
   indexing: Indexing['state'];
 }
@@ -23,8 +23,10 @@ export function useQuestionSearch(query: string, { category, topicId, imageKey }
   const found = useMemo(() => {
     const findings = findQuestions(edition.questions, indexes, query, { category, topicId, imageKey });
     const { hits, language } = findings;
-    const texts = language ? hits.slice(0, CHECKED_FOR_TWINS).map((hit) => edition.textOf(hit, language)) : [];
-    return { findings, twins: texts.filter((text) => text === texts[0]).length };
+    const alike = hits
+      .slice(0, CHECKED_FOR_TWINS)
+      .filter((hit, _, [first = hit]) => language && edition.textOf(hit, language) === edition.textOf(first, language));
+    return { findings, twins: new Set(alike.map((hit) => hit.imageKey)).size };
   }, [edition, indexes, query, category, topicId, imageKey]);
   return { ...found, indexing };
 }

@@ -1,6 +1,9 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
+import { isDay } from '@quiz/core/sheets/day';
 import { colors, sizes, space, typeScale, weights } from '../../constants/theme';
 import { typeface } from '../../constants/typeface';
+import { useTranslation } from '../../hooks/useTranslation';
+import { describeDay } from '../../i18n/describeDay';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { FieldFrame } from './FieldFrame';
 
@@ -19,9 +22,12 @@ const INPUT_STYLE = {
 
 /** The browser's own control, which brings its own icon. */
 export function DateTimeField({ label, mode, value, onChange, error, min, max }: DateTimeFieldProps): ReactNode {
+  const t = useTranslation();
   const [focused, setFocused] = useState(false);
+  // The browser orders day and month by its own language, so the day is spelt out beneath.
+  const hint = isDay(value) ? describeDay(value, t) : undefined;
   return (
-    <FieldFrame label={label} error={error} focused={focused}>
+    <FieldFrame label={label} hint={hint} error={error} focused={focused}>
       <input
         type={mode}
         aria-label={label}

@@ -3,12 +3,13 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Category } from '@quiz/core/accounts/user';
 import type { Question } from '@quiz/core/bank/question';
 import { MAX_QUERY_LENGTH, type Findings } from '@quiz/core/search/findQuestions';
-import { space } from '../../constants/theme';
+import { sizes, space } from '../../constants/theme';
 import { useQuestionSearch } from '../../hooks/useQuestionSearch';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Field } from '../form/Field';
+import { IconButton } from '../IconButton';
 import { SampleTag } from '../SampleTag';
 import { FigureGrid } from './FigureGrid';
 import { HitList } from './HitList';
@@ -61,6 +62,11 @@ export function SearchPane({ category, tickedIds, onToggle, autoFocus }: PickerP
     setFigure({ imageKey: '', gridOpen: false });
   }
 
+  function clear(): void {
+    startOver();
+    field.current?.focus();
+  }
+
   function tickNumbers(): void {
     unticked.forEach(toggle);
     startOver([...unknown, ...elsewhere].join(' '));
@@ -99,12 +105,17 @@ export function SearchPane({ category, tickedIds, onToggle, autoFocus }: PickerP
           autoComplete="off"
           autoCorrect={false}
           selectTextOnFocus
-          clearButtonMode="while-editing"
           returnKeyType="done"
           blurOnSubmit={false}
           onChangeText={setQuery}
           onSubmitEditing={tickActive}
+          style={styles.input}
         />
+        {query ? (
+          <View style={styles.clear}>
+            <IconButton icon="close-circle" color="supporting" label={t('picker.clear')} onPress={clear} />
+          </View>
+        ) : null}
       </View>
       <PickerFilters {...{ category, topicId, imageKey, gridOpen, onTopic, onFigure }} />
       <SampleTag />
@@ -119,4 +130,8 @@ export function SearchPane({ category, tickedIds, onToggle, autoFocus }: PickerP
   );
 }
 
-const styles = StyleSheet.create({ picker: { flex: 1, gap: space.sm } });
+const styles = StyleSheet.create({
+  picker: { flex: 1, gap: space.sm },
+  input: { paddingRight: sizes.touch },
+  clear: { position: 'absolute', top: 0, bottom: 0, right: 0, justifyContent: 'center' },
+});

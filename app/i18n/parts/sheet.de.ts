@@ -14,7 +14,7 @@ export const sheet = {
   'picker.found.other': '{number} Fragen in Klasse {category}',
   'picker.unknown': 'Unbekannte Nummer: {numbers}.',
   'picker.elsewhere': 'Nicht in Klasse {category}: {numbers}.',
-  'picker.twins': '{count} Fragen lauten gleich. Prüfe das Bild.',
+  'picker.twins': 'Diesen Text gibt es mit {count} Bildern. Prüfe das Bild.',
   'picker.nothing': 'Nichts gefunden. Versuche andere Wörter.',
   'picker.nothingHere': 'Zu diesem Thema oder Bild nichts gefunden.',
   'picker.preparing': 'Suche wird vorbereitet …',
@@ -133,4 +133,5 @@ export const sheet = {
     'Das Konto wird samt Versuchen, Buchungen und Prüfungsbögen gelöscht. Das lässt sich nicht rückgängig machen.',
   'failure.sheet_exists': 'Für diese Klasse und dieses Datum hat der Schüler schon einen Bogen',
   'failure.stale_sheet': 'Jemand hat diesen Bogen inzwischen geändert. Prüfe ihn und versuche es erneut.',
+  'picker.clear': 'Suche leeren',
 };

@@ -14,7 +14,7 @@ export const sheet = {
   'picker.found.other': '{number} questions in category {category}',
   'picker.unknown': 'Unknown number: {numbers}.',
   'picker.elsewhere': 'Not in category {category}: {numbers}.',
-  'picker.twins': '{count} questions have the same words. Check the figure.',
+  'picker.twins': 'These words go with {count} figures. Check the figure.',
   'picker.nothing': 'Nothing found. Try other words.',
   'picker.nothingHere': 'Nothing found for this topic or figure.',
   'picker.preparing': 'Preparing the search…',
@@ -131,4 +131,5 @@ export const sheet = {
   'student.removeMessage': 'The account is deleted with its attempts, bookings and exam sheets. This cannot be undone.',
   'failure.sheet_exists': 'This student already has a sheet for that category and date',
   'failure.stale_sheet': 'Someone has changed this sheet meanwhile. Check it and try again.',
+  'picker.clear': 'Clear the search',
 };

@@ -14,7 +14,7 @@ export const sheet = {
   'picker.found.other': '{number} questions en catégorie {category}',
   'picker.unknown': 'Numéro inconnu : {numbers}.',
   'picker.elsewhere': 'Hors de la catégorie {category} : {numbers}.',
-  'picker.twins': '{count} questions ont le même texte. Vérifiez la figure.',
+  'picker.twins': 'Ce texte existe avec {count} figures. Vérifiez la figure.',
   'picker.nothing': 'Aucun résultat. Essayez d’autres mots.',
   'picker.nothingHere': 'Aucun résultat pour ce thème ou cette figure.',
   'picker.preparing': 'Préparation de la recherche…',
@@ -132,4 +132,5 @@ export const sheet = {
     'Le compte est supprimé avec ses essais, réservations et fiches d’examen. C’est irréversible.',
   'failure.sheet_exists': 'Cet élève a déjà une fiche pour cette catégorie et cette date',
   'failure.stale_sheet': 'Quelqu’un a modifié cette fiche entre-temps. Vérifiez-la et réessayez.',
+  'picker.clear': 'Effacer la recherche',
 };

@@ -14,7 +14,7 @@ export const sheet = {
   'picker.found.other': '{number} domande nella categoria {category}',
   'picker.unknown': 'Numero sconosciuto: {numbers}.',
   'picker.elsewhere': 'Non è della categoria {category}: {numbers}.',
-  'picker.twins': '{count} domande hanno le stesse parole. Controlla la figura.',
+  'picker.twins': 'Queste parole compaiono con {count} figure. Controlla la figura.',
   'picker.nothing': 'Nessun risultato. Prova altre parole.',
   'picker.nothingHere': 'Nessun risultato per questo argomento o figura.',
   'picker.preparing': 'Preparazione della ricerca…',
@@ -133,4 +133,5 @@ export const sheet = {
     'L’account viene eliminato con tentativi, prenotazioni e schede d’esame. Non si può annullare.',
   'failure.sheet_exists': 'Questo allievo ha già una scheda per quella categoria e data',
   'failure.stale_sheet': 'Nel frattempo qualcuno ha modificato questa scheda. Controllala e riprova.',
+  'picker.clear': 'Cancella la ricerca',
 };

@@ -53,6 +53,11 @@ export class WordIndex {
     return words.filter(isKnown).join('').length;
   }
 
+  /** How many of these words it has with one typo at most. */
+  wordsNear(words: readonly string[]): number {
+    return words.filter((word) => this.terms.has(word) || this.terms.fuzzyGet(word, 1).size > 0).length;
+  }
+
   rank(words: readonly string[], isWanted: (position: number) => boolean): Ranking {
     const typed = words.map((word, n) => this.readingsOf(word, n === words.length - 1));
     const scores = this.score(typed);

@@ -51,6 +51,15 @@ function byNumbers(bank: QuestionIndex, query: string, category: Category): Find
   };
 }
 
+function likeliestFirst(indexes: WordIndexes, words: string[]): { language: OfficialLanguage; index: WordIndex }[] {
+  const languages = [...indexes].map(([language, index]) => ({ language, index, known: index.lettersKnown(words) }));
+  const most = Math.max(...languages.map(({ known }) => known));
+  const undecided = most < words.join('').length && languages.filter(({ known }) => known === most).length > 1;
+  return languages
+    .map((each) => ({ ...each, near: undecided ? each.index.wordsNear(words) : 0 }))
+    .sort((a, b) => b.known - a.known || b.near - a.near);
+}
+
 /** Finds questions by their numbers, or by their words in the language that knows most of them and has a hit. */
 export function findQuestions(bank: QuestionIndex, indexes: WordIndexes, typed: string, scope: Scope): Findings {
   const { category, topicId, imageKey } = scope;
@@ -64,10 +73,7 @@ export function findQuestions(bank: QuestionIndex, indexes: WordIndexes, typed: 
   const numbered = byNumbers(bank, query.toLowerCase(), category);
   if (numbered) return numbered;
 
-  const likeliestFirst = [...indexes]
-    .map(([language, index]) => ({ language, index, known: index.lettersKnown(words) }))
-    .sort((a, b) => b.known - a.known);
-  for (const { language, index } of likeliestFirst) {
+  for (const { language, index } of likeliestFirst(indexes, words)) {
     const { positions, matched } = index.rank(words, (position) => isWanted(bank.all[position]!));
     const hits = positions.map((position) => bank.all[position]!);
     if (hits.length > 0) return { kind: 'words', hits, language, matched };
