@@ -66,6 +66,7 @@ export function HitList({ findings, tickedIds, active, onToggle }: Props): React
             {...{ question, language, matched, onToggle }}
             ticked={tickedIds.includes(question.id)}
             active={position === active}
+            tabStop={position === Math.max(active, 0)}
           />
         </View>
       ))}

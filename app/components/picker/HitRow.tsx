@@ -19,6 +19,8 @@ interface Props {
   ticked: boolean;
   /** Enter would tick this one. */
   active: boolean;
+  /** Tab stops at one hit only, and so reaches what follows the list. */
+  tabStop: boolean;
   onToggle: (question: Question) => void;
 }
 
@@ -28,6 +30,7 @@ export const HitRow = memo(function HitRow({
   matched,
   ticked,
   active,
+  tabStop,
   onToggle,
 }: Props): ReactNode {
   const t = useTranslation();
@@ -38,7 +41,7 @@ export const HitRow = memo(function HitRow({
       role="checkbox"
       aria-checked={ticked}
       aria-current={active}
-      tabIndex={active ? 0 : -1}
+      tabIndex={tabStop ? 0 : -1}
       onPress={toggle}
       style={[styles.row, active && styles.active]}
       {...keysWithin({ ' ': toggle })}

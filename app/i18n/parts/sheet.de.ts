@@ -64,7 +64,7 @@ export const sheet = {
   'history.recorded': 'Eingetragen von {name}',
   'history.corrected': 'Korrigiert von {name}',
   'history.withdrawn': 'Zurückgezogen von {name}',
-  'history.earlier': 'Frühere Fassung',
+  'history.version': 'Fassung {version}',
   'draft.sheet': 'Unfertiger Bogen',
   'draft.correction': 'Unfertige Korrektur',
   'draft.continue': 'Fortsetzen',

@@ -64,7 +64,7 @@ export const sheet = {
   'history.recorded': 'Recorded by {name}',
   'history.corrected': 'Corrected by {name}',
   'history.withdrawn': 'Withdrawn by {name}',
-  'history.earlier': 'Earlier version',
+  'history.version': 'Version {version}',
   'draft.sheet': 'Unfinished sheet',
   'draft.correction': 'Unfinished correction',
   'draft.continue': 'Continue',

@@ -64,7 +64,7 @@ export const sheet = {
   'history.recorded': 'Saisie par {name}',
   'history.corrected': 'Corrigée par {name}',
   'history.withdrawn': 'Retirée par {name}',
-  'history.earlier': 'Version antérieure',
+  'history.version': 'Version {version}',
   'draft.sheet': 'Fiche inachevée',
   'draft.correction': 'Correction inachevée',
   'draft.continue': 'Continuer',

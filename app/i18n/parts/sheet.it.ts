@@ -64,7 +64,7 @@ export const sheet = {
   'history.recorded': 'Registrata da {name}',
   'history.corrected': 'Corretta da {name}',
   'history.withdrawn': 'Ritirata da {name}',
-  'history.earlier': 'Versione precedente',
+  'history.version': 'Versione {version}',
   'draft.sheet': 'Scheda da finire',
   'draft.correction': 'Correzione da finire',
   'draft.continue': 'Continua',

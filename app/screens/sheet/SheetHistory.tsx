@@ -10,7 +10,7 @@ import { describeOutcome } from '../../i18n/describeOutcome';
 import { SheetCard } from './SheetCard';
 import { WrongLine } from './WrongLine';
 
-/** Who saved what and when, newest first. An earlier version opens in full. */
+/** Who saved what and when, newest first. Each version opens in full. */
 export function SheetHistory({ versions }: { versions: readonly Sheet[] }): ReactNode {
   const t = useTranslation();
   const [opened, setOpened] = useState<Sheet | null>(null);
@@ -19,21 +19,16 @@ export function SheetHistory({ versions }: { versions: readonly Sheet[] }): Reac
     t(withdrawn ? 'history.withdrawn' : version > 1 ? 'history.corrected' : 'history.recorded', { name: authorName });
   return (
     <>
-      {versions.map((sheet, position) => (
-        <Row
-          key={sheet.version}
-          title={deed(sheet)}
-          note={t.dateTime(sheet.savedAt)}
-          onPress={position > 0 && !sheet.withdrawn ? () => setOpened(sheet) : undefined}
-        >
+      {versions.map((sheet) => (
+        <Row key={sheet.version} title={deed(sheet)} note={t.dateTime(sheet.savedAt)} onPress={() => setOpened(sheet)}>
           {sheet.withdrawn ? null : <Tag {...describeOutcome(sheet.passed, sheet.errors, t)} />}
         </Row>
       ))}
       {opened ? (
-        <Dialog wide label={t('history.earlier')} onClose={close}>
+        <Dialog wide label={t('history.version', { version: opened.version })} onClose={close}>
           <SheetCard
             sheet={opened}
-            title={t('history.earlier')}
+            title={t('history.version', { version: opened.version })}
             note={`${deed(opened)} · ${t.dateTime(opened.savedAt)}`}
           />
           {rowsOfSheet(opened).map((row) => (
