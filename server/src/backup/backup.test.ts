@@ -43,6 +43,11 @@ beforeEach(async () => {
 });
 
 test('a school moves to SQLite and back, with every row and file', async () => {
+  const { tables } = await everythingOf(server);
+  expect(
+    Object.keys(tables).filter((name) => tables[name].length === 0),
+    'tables that fillSchool leaves empty',
+  ).toEqual([]);
   const [viaSqlite, back] = [await start(null), await start()];
   await restore(viaSqlite.context, file, false, quiet);
   await backUp(viaSqlite.context, file, true, quiet);
