@@ -20,6 +20,7 @@ export function buildApp(context: Context): FastifyInstance {
     requestTimeout: 5 * MINUTE_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     logger: loggerOptions(logLevel),
+    return503OnClosing: false,
     frameworkErrors: replyWithFailure,
   });
   app.setErrorHandler(replyWithFailure);

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { catalogOf } from './bank/catalog';
+import { openDatabase } from './database/open';
 import { attemptOn } from './testing/attempts';
 import { send, sendJson } from './testing/http';
 import { TEST_PASSWORD } from './testing/people';
@@ -11,6 +12,8 @@ let store, processes, observer, school;
 
 beforeAll(async () => {
   store = await createTestStore();
+  // SQLite cannot switch one new file to its write-ahead log from two processes at once.
+  await (await openDatabase(store.settings)).destroy();
   processes = await Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
   observer = await startTestServer({ store });
   school = await observer.addSchool();

@@ -16,7 +16,7 @@ import type { Settings } from '../settings';
 import { withContext } from './withContext';
 
 /** How long requests in progress may take to finish after a stop signal. */
-const GRACE_MS = 5 * SECOND_MS;
+const GRACE_MS = 8 * SECOND_MS;
 const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
 
 function stopSignal(): Promise<unknown> {
