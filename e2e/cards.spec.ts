@@ -108,7 +108,7 @@ test('a teacher’s edit outlives a colleague’s change and a student’s leavi
   await expect(tile(page, 'Mine')).toContainText('1 question · 1 student');
 
   await tile(page, 'Mine').click();
-  await button(page, 'Remove this card').click();
+  await button(page, 'Remove').click();
   await answerDialog(page, 'Remove');
   await expect(shown(page, 'Cards that you set for students appear here')).toBeVisible();
   expect(await student.api.get('/cards')).toEqual([]);

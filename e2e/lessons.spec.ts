@@ -38,6 +38,7 @@ test('a teacher writes a lesson with a photo, and a student reads it, offline to
   await expect(page.getByRole('heading', { name: 'Who goes first' })).toBeVisible();
   await expect(shown(page, MARKUP)).toBeVisible();
   await expectPicture(page, 'Picture 1', 1600);
+  await page.setViewportSize({ width: 320, height: 568 });
   await expectAccessible(page);
   await button(page, 'Back').click();
   await expect(tile(page, 'Junctions')).toContainText('Available offline');
@@ -64,7 +65,7 @@ test('a teacher writes a lesson with a photo, and a student reads it, offline to
   await expect(tile(page, 'Junctions, again')).not.toContainText('Available offline');
 
   await button(desk, 'Edit lesson').click();
-  await button(desk, 'Remove this lesson').click();
+  await button(desk, 'Remove').click();
   await answerDialog(desk, 'Remove');
   await expect(tile(desk, 'Unread')).toBeVisible();
   await expect(tile(desk, 'Junctions')).toHaveCount(0);
@@ -75,7 +76,10 @@ test('a teacher writes a lesson with a photo, and a student reads it, offline to
 test('typed text is not lost to Back, a reload or a lost connection', async ({ page, school }) => {
   await enterSchoolPage(page, school.teacher, 'Review lessons');
   await button(page, 'New lesson').click();
-  await field(page, 'Text').fill('An hour’s work');
+  await field(page, 'Text').fill('An work');
+  await page.keyboard.press('Home');
+  for (const key of ['ArrowRight', 'ArrowRight', 'ArrowRight']) await page.keyboard.press(key);
+  await page.keyboard.type('hour’s ');
   await button(page, 'Back').click();
   await answerDialog(page, 'Stay');
   await page.evaluate(() => history.back());

@@ -5,15 +5,15 @@ import { MAX_CARD_STUDENTS, STUDENT_LEFT, type CardContent, type TeacherCard } f
 import { cardSchema } from '@quiz/core/cards/schemas';
 import { MAX_CARD_SIZE } from '@quiz/core/quiz/attempt';
 import { AppText } from '../../components/AppText';
-import { EditorPage } from '../../components/publishing/EditorPage';
-import { TitleField } from '../../components/publishing/TitleField';
-import { WithStored } from '../../components/publishing/WithStored';
 import { SampleTag } from '../../components/SampleTag';
 import { useEdition } from '../../context/DeskContext';
 import { useEditor } from '../../hooks/useEditor';
 import { useServerData } from '../../hooks/useServerData';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRouteParams } from '../../navigation/useRouteParams';
+import { EditorPage } from '../publishing/EditorPage';
+import { TitleField } from '../publishing/TitleField';
+import { WithStored } from '../publishing/WithStored';
 import { ChoiceRow } from './ChoiceRow';
 import { PickedQuestion } from './PickedQuestion';
 import { QuestionChoice } from './QuestionChoice';
@@ -77,7 +77,7 @@ function CardBuilder({ card }: { card?: TeacherCard }): ReactNode {
     <EditorPage
       title={t(card ? 'cards.edit' : 'cards.new')}
       editor={editor}
-      removeLabel={t('cards.remove')}
+      removeQuestion={t('cards.remove')}
       inner={choosing && { page: pages[choosing], onClose }}
     >
       <TitleField control={editor.control} />

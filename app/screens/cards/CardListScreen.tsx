@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import type { TeacherCard } from '@quiz/core/cards/card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListPage } from '../../components/page/ListPage';
-import { PublishButton } from '../../components/publishing/PublishButton';
 import { Row } from '../../components/Row';
 import { ServerDataState } from '../../components/ServerDataState';
 import { useLongList } from '../../hooks/useLongList';
 import { useTranslation } from '../../hooks/useTranslation';
+import { PublishButton } from '../publishing/PublishButton';
 
 export function CardListScreen(): ReactNode {
   const t = useTranslation();

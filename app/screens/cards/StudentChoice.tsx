@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { User } from '@quiz/core/accounts/user';
-import { fold } from '@quiz/core/search/words';
+import { findStudents } from '@quiz/core/search/findStudents';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { cardStyles } from '../../components/Card';
@@ -21,13 +21,6 @@ interface Props {
   ids: string[];
   onChange: (ids: string[]) => void;
   onClose: () => void;
-}
-
-function findStudents(students: User[], query: string): User[] {
-  const wanted = fold(query.trim());
-  return wanted
-    ? students.filter(({ displayName, username }) => fold(`${displayName} ${username}`).includes(wanted))
-    : students;
 }
 
 export function StudentChoice({ students, ids, onChange, onClose }: Props): ReactNode {

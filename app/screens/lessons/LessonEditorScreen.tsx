@@ -3,14 +3,14 @@ import { useController, type Control } from 'react-hook-form';
 import { withPicture, type LessonContent, type LessonPage, type ReviewLesson } from '@quiz/core/lessons/lesson';
 import { lessonSchema } from '@quiz/core/lessons/schemas';
 import { Select } from '../../components/form/Select';
-import { EditorPage } from '../../components/publishing/EditorPage';
-import { TitleField } from '../../components/publishing/TitleField';
-import { WithStored } from '../../components/publishing/WithStored';
 import { useEdition } from '../../context/DeskContext';
 import { useEditor } from '../../hooks/useEditor';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRouteParams } from '../../navigation/useRouteParams';
+import { EditorPage } from '../publishing/EditorPage';
+import { TitleField } from '../publishing/TitleField';
+import { WithStored } from '../publishing/WithStored';
 import { PageFields } from './PageFields';
 
 export function LessonEditorScreen(): ReactNode {
@@ -46,7 +46,7 @@ function LessonEditor({ lesson }: { lesson?: ReviewLesson }): ReactNode {
     <EditorPage
       title={t(lesson ? 'lessons.edit' : 'lessons.new')}
       editor={editor}
-      removeLabel={t('lessons.remove')}
+      removeQuestion={t('lessons.remove')}
       uploading={upload.busy}
     >
       <TitleField control={editor.control} />

@@ -6,14 +6,14 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { lazily } from '../../components/lazily';
 import { Page } from '../../components/page/Page';
-import { Picture } from '../../components/publishing/Picture';
-import { PublishButton } from '../../components/publishing/PublishButton';
 import { ServerDataState } from '../../components/ServerDataState';
 import { Tag } from '../../components/Tag';
 import { useEdition, useUser } from '../../context/DeskContext';
 import { useServerData } from '../../hooks/useServerData';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRouteParams } from '../../navigation/useRouteParams';
+import { Picture } from '../publishing/Picture';
+import { PublishButton } from '../publishing/PublishButton';
 
 const Passage = lazily(async () => (await import('./Passage')).Passage);
 
@@ -41,7 +41,8 @@ export function LessonScreen(): ReactNode {
 function LessonCard({ lesson }: { lesson: ReviewLesson }): ReactNode {
   const t = useTranslation();
   return (
-    <Card>
+    // Focusable, so that the page can be scrolled from the keyboard.
+    <Card tabIndex={0}>
       <Tag alignStart label={useEdition().topicName(lesson.topicId, t.language)} />
       <AppText kind="greeting" level={2}>
         {lesson.title}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { LessonSummary } from '@quiz/core/lessons/lesson';
 import { EmptyState } from '../../components/EmptyState';
 import { ListPage } from '../../components/page/ListPage';
-import { PublishButton } from '../../components/publishing/PublishButton';
 import { Row } from '../../components/Row';
 import { ServerDataState } from '../../components/ServerDataState';
 import { Tag } from '../../components/Tag';
@@ -11,6 +10,7 @@ import { useEdition, useUser } from '../../context/DeskContext';
 import { useLessonCached } from '../../hooks/useLessonCached';
 import { useLongList } from '../../hooks/useLongList';
 import { useTranslation } from '../../hooks/useTranslation';
+import { PublishButton } from '../publishing/PublishButton';
 
 export function LessonsScreen(): ReactNode {
   const t = useTranslation();

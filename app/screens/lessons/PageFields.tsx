@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   MAX_BODY_LENGTH,
   MAX_LESSON_PICTURES,
@@ -11,11 +10,12 @@ import {
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
-import { Picture } from '../../components/publishing/Picture';
-import { UploadButton } from '../../components/publishing/UploadButton';
 import { sizes } from '../../constants/theme';
 import type { PictureUpload } from '../../hooks/usePictureUpload';
 import { useTranslation } from '../../hooks/useTranslation';
+import { LONG_TEXT } from '../publishing/longText';
+import { Picture } from '../publishing/Picture';
+import { UploadButton } from '../publishing/UploadButton';
 
 interface Props {
   page: LessonPage;
@@ -33,13 +33,12 @@ export function PageFields({ page, invalid, upload, onChange }: Props): ReactNod
     return (
       <Fragment key={place}>
         <Field
-          multiline
           label={place === 0 ? t('lessons.text') : t('lessons.textAfter', { number: place })}
           hint={place === 0 ? t('lessons.textHint') : undefined}
           error={place === 0 && invalid ? t('lessons.textRule', { max: t.number(MAX_BODY_LENGTH) }) : undefined}
           value={text}
           onChangeText={(typed) => onChange(withPassage(page, place, typed))}
-          style={styles.passage}
+          {...LONG_TEXT}
         />
         {page.imageKeys.length < MAX_LESSON_PICTURES ? (
           <UploadButton label={t('lessons.addPicture')} upload={upload} place={place} />
@@ -60,5 +59,3 @@ export function PageFields({ page, invalid, upload, onChange }: Props): ReactNod
     );
   });
 }
-
-const styles = StyleSheet.create({ passage: { minHeight: sizes.figure, textAlignVertical: 'top' } });

@@ -8,14 +8,15 @@ import { Confirmation } from '../../components/Confirmation';
 import { EmptyState } from '../../components/EmptyState';
 import { FormField } from '../../components/form/FormField';
 import { IconButton } from '../../components/IconButton';
-import { EditorPage } from '../../components/publishing/EditorPage';
-import { Picture } from '../../components/publishing/Picture';
-import { UploadButton } from '../../components/publishing/UploadButton';
-import { WithStored } from '../../components/publishing/WithStored';
 import { sizes } from '../../constants/theme';
 import { useEditor } from '../../hooks/useEditor';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { useTranslation } from '../../hooks/useTranslation';
+import { EditorPage } from '../publishing/EditorPage';
+import { LONG_TEXT } from '../publishing/longText';
+import { Picture } from '../publishing/Picture';
+import { UploadButton } from '../publishing/UploadButton';
+import { WithStored } from '../publishing/WithStored';
 
 export function SlideEditorScreen(): ReactNode {
   const t = useTranslation();
@@ -46,12 +47,11 @@ function SlideEditor({ deck }: { deck: SlideDeck }): ReactNode {
           <Card key={id}>
             <Picture imageKey={imageKey} label={t('slides.slide', named)} height={sizes.figure} />
             <FormField
-              multiline
               control={editor.control}
               name={`slides.${position}.caption`}
               label={t('slides.caption', named)}
               rule={t('slides.captionRule', { max: MAX_CAPTION_LENGTH })}
-              style={styles.caption}
+              {...LONG_TEXT}
             />
             <View style={styles.tools}>
               <IconButton
@@ -98,6 +98,5 @@ function SlideEditor({ deck }: { deck: SlideDeck }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { minHeight: sizes.smallFigure, textAlignVertical: 'top' },
   tools: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -8,14 +8,14 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { lazily } from '../../components/lazily';
 import { Page } from '../../components/page/Page';
-import { Picture } from '../../components/publishing/Picture';
-import { PublishButton } from '../../components/publishing/PublishButton';
 import { ServerDataState } from '../../components/ServerDataState';
 import { useDesk, useUser } from '../../context/DeskContext';
 import { useKeys } from '../../hooks/useKeys';
 import { useServerData } from '../../hooks/useServerData';
 import { useTranslation } from '../../hooks/useTranslation';
 import { keepPictures } from '../../services/uploads/keepPictures';
+import { Picture } from '../publishing/Picture';
+import { PublishButton } from '../publishing/PublishButton';
 
 const SwipeArea = lazily(async () => (await import('./SwipeArea')).SwipeArea);
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import type { IconName } from '../../components/Icon';
 import type { ServerData } from '../../hooks/useServerData';
-import { Button } from '../Button';
-import type { IconName } from '../Icon';
 
 interface Props {
   icon: IconName;

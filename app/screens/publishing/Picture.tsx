@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Figure } from '../../components/question/Figure';
 import { colors, radii } from '../../constants/theme';
-import { Figure } from '../question/Figure';
 
 interface Props {
   imageKey: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, Path } from 'react-hook-form';
 import { MAX_TITLE_LENGTH } from '@quiz/core/publishing/published';
+import { FormField } from '../../components/form/FormField';
 import { useTranslation } from '../../hooks/useTranslation';
-import { FormField } from '../form/FormField';
 
 export function TitleField<Values extends { title: string }>({ control }: { control: Control<Values> }): ReactNode {
   const t = useTranslation();

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/page/Page';
 import type { Editor } from '../../hooks/useEditor';
 import { useOnline } from '../../hooks/useOnline';
 import { useTranslation } from '../../hooks/useTranslation';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FailureNotice } from '../FailureNotice';
-import { LeaveGuard } from '../LeaveGuard';
-import { Notice } from '../Notice';
-import { Page } from '../page/Page';
-import { RemovalButton } from './RemovalButton';
+import { DestructiveButton } from '../bookings/DestructiveButton';
 
 interface Props<Values extends FieldValues> {
   title: string;
   editor: Editor<Values>;
-  removeLabel?: string;
+  removeQuestion?: string;
   /** A picture is on its way, and a save now would leave it out. */
   uploading?: boolean;
   /** Shown in the form's place until it is closed. */
@@ -23,7 +23,7 @@ interface Props<Values extends FieldValues> {
 }
 
 export function EditorPage<Values extends FieldValues>(props: Props<Values>): ReactNode {
-  const { title, editor, removeLabel, uploading, inner, children } = props;
+  const { title, editor, removeQuestion, uploading, inner, children } = props;
   const t = useTranslation();
   const online = useOnline();
   const footer = (
@@ -52,7 +52,17 @@ export function EditorPage<Values extends FieldValues>(props: Props<Values>): Re
       {inner?.page ?? (
         <Page title={title} footer={footer}>
           {children}
-          {removeLabel && editor.removal ? <RemovalButton label={removeLabel} removal={editor.removal} /> : null}
+          {removeQuestion && editor.removal ? (
+            <DestructiveButton
+              look="link"
+              icon="trash-outline"
+              label={t('common.remove')}
+              question={removeQuestion}
+              consequence={t('editor.removeMessage')}
+              action={editor.removal}
+              disabled={!online}
+            />
+          ) : null}
         </Page>
       )}
       <LeaveGuard unsaved={editor.unsaved} onBack={inner?.onClose} />

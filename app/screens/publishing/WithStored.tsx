@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { FailureNotice } from '../../components/FailureNotice';
+import { Page } from '../../components/page/Page';
+import { Spinner } from '../../components/Spinner';
 import { useFreshReply } from '../../hooks/useFreshReply';
-import { FailureNotice } from '../FailureNotice';
-import { Page } from '../page/Page';
-import { Spinner } from '../Spinner';
 
 interface Props<Stored> {
   title: string;
