@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { CAPACITY, DURATION_MIN, YEARS_AHEAD } from '@quiz/core/bookings/schemas';
 import {
   SKIPPED_TIME,
@@ -45,33 +45,25 @@ export function TimeForm({ kind, record, offline }: Props): ReactNode {
     toFormValues(kind, timeZone, device.now(), record),
     save,
   );
+  const date = useController({ control, name: 'date', rules: { deps: 'time' } });
+  const time = useController({ control, name: 'time' });
+  const timeFault = time.fieldState.error;
   return (
     <>
-      <Controller
-        control={control}
-        name="date"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DateTimeField
-            mode="date"
-            label={t('timetable.date')}
-            min={wallTimeOf(device.now(), timeZone).date}
-            error={error && t('timetable.dateRule', { years: YEARS_AHEAD })}
-            {...{ value, onChange }}
-          />
-        )}
-        rules={{ deps: 'time' }}
+      <DateTimeField
+        mode="date"
+        label={t('timetable.date')}
+        value={date.field.value}
+        onChange={date.field.onChange}
+        min={wallTimeOf(device.now(), timeZone).date}
+        error={date.fieldState.error && t('timetable.dateRule', { years: YEARS_AHEAD })}
       />
-      <Controller
-        control={control}
-        name="time"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DateTimeField
-            mode="time"
-            label={t('timetable.time')}
-            error={error && t(error.type === SKIPPED_TIME ? 'timetable.skippedTime' : 'timetable.timeRule')}
-            {...{ value, onChange }}
-          />
-        )}
+      <DateTimeField
+        mode="time"
+        label={t('timetable.time')}
+        value={time.field.value}
+        onChange={time.field.onChange}
+        error={timeFault && t(timeFault.type === SKIPPED_TIME ? 'timetable.skippedTime' : 'timetable.timeRule')}
       />
       <AppText kind="note">{t('timetable.zone', { timeZone })}</AppText>
       <FormField

@@ -1,15 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Booking, BookingEvent } from '@quiz/core/notifications/notices';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 
-export interface Notification {
-  studentId: string;
-  event: BookingEvent;
-  kind: Booking['kind'];
-  bookingId: string;
-  startsAt: number;
-  createdAt: number;
-}
+export type Notification = Omit<Tables['notices'], 'id' | 'read'>;
 
 /** Called inside the transaction that makes the change, so that a change and its notice stand or fall together. */
 export interface NotificationGateway {

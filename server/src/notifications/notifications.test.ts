@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { SOURCE_CLI, startProcess } from '../testing/process';
 import { startTestServer } from '../testing/server';
@@ -58,13 +59,20 @@ test('jobs that run at the same moment send each reminder once', async () => {
 
 test('two server processes on one database send each reminder once', async () => {
   const students = await addClass(10);
-  const serve = () => Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
-  // On PostgreSQL both first jobs wait for these rows, and so meet however far apart the processes start.
-  const serveWhileHeld = (db) => db.updateTable('slots').set({ reminded: 0 }).execute().then(serve);
-  const processes = await (store.settings.databaseUrl
-    ? server.context.db.transaction().execute(serveWhileHeld)
-    : serve());
+  const processes = [];
+  const serve = () =>
+    Promise.all(
+      [1, 2].map(async () => processes.push(await startProcess(store.environment, [...SOURCE_CLI, 'serve']))),
+    );
+  // On PostgreSQL the lessons are held until both jobs wait, so they meet however far apart the processes start.
+  async function serveWhileHeld(db) {
+    await db.updateTable('slots').set({ reminded: 0 }).execute();
+    await serve();
+    const waiting = async () => (await sql`select 1 from pg_locks where not granted`.execute(db)).rows.length;
+    await expect.poll(waiting, { timeout: 20_000 }).toBeGreaterThanOrEqual(2);
+  }
   try {
+    await (store.settings.databaseUrl ? server.context.db.transaction().execute(serveWhileHeld) : serve());
     await expect.poll(() => inboxOf(server, students[0]), { timeout: 20_000 }).toContain('slot reminder');
   } finally {
     // Each ends only after the jobs that it began at its start.
