@@ -12,6 +12,7 @@ const INPUT_STYLE = {
   ...typeface(weights[weight], size, line),
   flex: 1,
   width: 0,
+  minWidth: '7.5em',
   minHeight: sizes.touch,
   padding: `0 ${space.md}px 0 ${space.xs}px`,
   border: 0,

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import type { Question } from '@quiz/core/bank/question';
 import type { Findings } from '@quiz/core/search/findQuestions';
 import { space } from '../../constants/theme';
@@ -8,9 +8,9 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { HitRow } from './HitRow';
 
-/** A keystroke draws only this many hits. The rest follow once the typing pauses. */
-const FIRST_HITS = 4;
-const PAUSE_MS = 150;
+/** A keystroke redraws only this many hits before it is painted. The others follow as soon as there is time. */
+const URGENT_HITS = 3;
+const FIRST_PAGE = 10;
 const PAGE = 20;
 
 interface Props {
@@ -24,24 +24,23 @@ interface Props {
 export function HitList({ findings, tickedIds, active, onToggle }: Props): ReactNode {
   const t = useTranslation();
   const ownLanguage = useUser().language;
-  const { hits, matched, language = ownLanguage } = findings;
+  const { hits } = findings;
+  const lagging = useDeferredValue<Findings | null>(findings, null);
   const list = useRef<ScrollView>(null);
-  const activeRow = useRef<View>(null);
   const scrolled = useRef(false);
   const [drawn, setDrawn] = useState<{ findings: Findings; count: number }>();
-  const count = Math.max(drawn?.findings === findings ? drawn.count : FIRST_HITS, active + 2);
+  const count = Math.max(drawn?.findings === findings ? drawn.count : FIRST_PAGE, active + 2);
   const drawMore = (): void => setDrawn({ findings, count: count + PAGE });
 
   useEffect(() => {
     if (scrolled.current) list.current?.scrollTo({ y: 0, animated: false });
-    const pause = setTimeout(() => setDrawn({ findings, count: PAGE }), PAUSE_MS);
-    return () => clearTimeout(pause);
   }, [findings]);
 
   useEffect(() => {
     // Only a browser has arrow keys, and there a view is an element.
-    const row = activeRow.current as Partial<Element> | null;
-    if (active > 0 || scrolled.current) row?.scrollIntoView?.({ block: 'nearest' });
+    const element = list.current as Partial<Element> | null;
+    if (active > 0 || scrolled.current)
+      element?.querySelector?.('[aria-current=true]')?.scrollIntoView({ block: 'nearest' });
   }, [active]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -59,18 +58,24 @@ export function HitList({ findings, tickedIds, active, onToggle }: Props): React
       scrollEventThrottle={100}
       onScroll={onScroll}
     >
-      {hits.slice(0, count).map((question, position) => (
+      {hits.slice(0, count).map((_, position) => {
+        const source = position < URGENT_HITS ? findings : lagging;
+        const question = source?.hits[position];
         // Keyed by position, so that a keystroke refills the rows and does not build them anew.
-        <View key={position} ref={position === active ? activeRow : undefined}>
+        return question ? (
           <HitRow
-            {...{ question, language, matched, onToggle }}
+            key={position}
+            question={question}
+            language={source.language ?? ownLanguage}
+            matched={source.matched}
             ticked={tickedIds.includes(question.id)}
             active={position === active}
             tabStop={position === Math.max(active, 0)}
+            onToggle={onToggle}
           />
-        </View>
-      ))}
-      {count >= PAGE && count < hits.length ? (
+        ) : null;
+      })}
+      {lagging && count < hits.length ? (
         <Button
           look="link"
           label={t('explanation.more', { count: t.number(hits.length - count) })}

@@ -32,7 +32,7 @@ export const sheet = {
   'sheet.open': 'Öffnen',
   'sheet.title': 'Prüfungsbogen',
   'sheet.none': 'Dein Bogen erscheint nach deiner Prüfung',
-  'sheet.exam': 'Theorieprüfung',
+  'sheet.exam': 'Theorie\u00adprüfung',
   'sheet.passed.true': 'Bestanden',
   'sheet.passed.false': 'Nicht bestanden',
   'sheet.allowed': 'Erlaubt',

@@ -6,7 +6,6 @@ import type { Sheet, WrongRow } from '@quiz/core/sheets/sheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { OpenQuizChoice } from '../../components/OpenQuizChoice';
 import { Page } from '../../components/page/Page';
 import { WrongQuestionCard } from '../../components/question/WrongQuestionCard';
@@ -18,6 +17,7 @@ import { useOwnSheets } from '../../hooks/useOwnSheets';
 import { useQuizLanguage } from '../../hooks/useQuizLanguage';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRouteParams } from '../../navigation/useRouteParams';
+import { Flawless } from './Flawless';
 import { SheetCard } from './SheetCard';
 import { SheetListRow } from './SheetListRow';
 
@@ -66,9 +66,7 @@ function OwnSheet({ sheet, offline }: { sheet: Sheet; offline: boolean }): React
         mark={corrected ? t('sheet.corrected') : undefined}
         note={source.filter(Boolean).join(' ')}
       />
-      {sheet.errors === 0 && sheet.passed ? (
-        <Notice tone="success" icon="trophy-outline" title={t('sheet.flawless')} detail={t('sheet.flawlessDetail')} />
-      ) : null}
+      {sheet.errors === 0 && sheet.passed ? <Flawless /> : null}
       {size > 0 ? (
         <>
           <Button

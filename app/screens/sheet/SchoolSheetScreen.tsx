@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { rowsOfSheet } from '@quiz/core/sheets/draft';
 import type { Sheet } from '@quiz/core/sheets/sheet';
 import { Button } from '../../components/Button';
-import { ButtonPair } from '../../components/ButtonPair';
 import { Confirmation } from '../../components/Confirmation';
 import { FailureNotice } from '../../components/FailureNotice';
 import { Notice } from '../../components/Notice';
@@ -22,9 +21,18 @@ export function SchoolSheetScreen(): ReactNode {
   const t = useTranslation();
   const { sheetId, saved } = useRouteParams<'SchoolSheet'>();
   const versions = useServerData<Sheet[]>(`/sheets/${encodeURIComponent(sheetId)}/versions`);
+  const opener = useSheetOpener();
   const sheet = versions.data?.[0];
+  const correct = sheet && (
+    <Button
+      icon="create-outline"
+      label={t(sheet.withdrawn ? 'sheets.restore' : 'sheets.correct')}
+      disabled={versions.offline}
+      onPress={() => opener.correct(sheet)}
+    />
+  );
   return (
-    <Page title={t('sheet.title')} footer={sheet && <SheetActions sheet={sheet} offline={versions.offline} />}>
+    <Page title={t('sheet.title')} footer={correct}>
       {sheet?.withdrawn ? <Notice tone="warning" title={t('withdraw.done')} detail={t('withdraw.undo')} /> : null}
       {saved && !sheet?.withdrawn ? <Notice tone="success" icon="checkmark-circle" title={t('sheets.saved')} /> : null}
       <ServerDataState of={versions} />
@@ -35,13 +43,13 @@ export function SchoolSheetScreen(): ReactNode {
           <SheetHistory versions={versions.data} />
         </Section>
       ) : null}
+      {sheet && !sheet.withdrawn ? <Withdrawal sheet={sheet} offline={versions.offline} /> : null}
     </Page>
   );
 }
 
-function SheetActions({ sheet, offline }: { sheet: Sheet; offline: boolean }): ReactNode {
+function Withdrawal({ sheet, offline }: { sheet: Sheet; offline: boolean }): ReactNode {
   const t = useTranslation();
-  const opener = useSheetOpener();
   /** The version that the teacher asked to withdraw. */
   const [asked, setAsked] = useState<number | null>(null);
   const withdrawal = useServerAction((api) => api.call('POST', `/sheets/${sheet.id}/withdraw`, { version: asked }));
@@ -49,21 +57,13 @@ function SheetActions({ sheet, offline }: { sheet: Sheet; offline: boolean }): R
   return (
     <>
       <FailureNotice failure={withdrawal.failure} />
-      <ButtonPair>
-        {sheet.withdrawn ? null : (
-          <Button
-            look="quiet"
-            label={t('withdraw.submit')}
-            disabled={offline}
-            onPress={() => setAsked(sheet.version)}
-          />
-        )}
-        <Button
-          label={t(sheet.withdrawn ? 'sheets.restore' : 'sheets.correct')}
-          disabled={offline}
-          onPress={() => opener.correct(sheet)}
-        />
-      </ButtonPair>
+      <Button
+        look="quiet"
+        icon="trash-outline"
+        label={t('withdraw.submit')}
+        disabled={offline}
+        onPress={() => setAsked(sheet.version)}
+      />
       {asked === null ? null : (
         <Confirmation
           tone="danger"

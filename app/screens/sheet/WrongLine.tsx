@@ -13,14 +13,12 @@ import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   row: ShownRow;
-  /** Stands at the right of the words. */
-  beside?: ReactNode;
   /** Follows the answers. */
   children?: ReactNode;
 }
 
 /** A wrong answer as the teacher sees it, compact enough to check against the printout. */
-export function WrongLine({ row: { questionId, given, question }, beside, children }: Props): ReactNode {
+export function WrongLine({ row: { questionId, given, question }, children }: Props): ReactNode {
   const t = useTranslation();
   const { language } = useUser();
   const copied = question?.texts;
@@ -33,7 +31,6 @@ export function WrongLine({ row: { questionId, given, question }, beside, childr
         <QuestionLine imageKey={question?.imageKey ?? null} passage={passage}>
           <AppText kind="note">{name}</AppText>
         </QuestionLine>
-        {beside}
       </View>
       <View style={styles.answers}>
         <Tag

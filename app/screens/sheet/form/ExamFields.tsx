@@ -75,6 +75,6 @@ export function ExamFields({ form, fixedStudent, wide }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexBasis: '30%', minWidth: 'auto', maxWidth: '100%' },
   whole: { width: '100%' },
 });

@@ -20,6 +20,9 @@ import { DraftPage, type DraftProps } from './DraftPage';
 import { focusIn } from './focusIn';
 import { FormNotices } from './FormNotices';
 
+/** Save lies where the button to this page was, so it waits out the second half of a double tap. */
+const DOUBLE_TAP_MS = 350;
+
 /** What follows the saving: the saved sheet, or the next student's form. */
 type Sequel = 'show' | 'next';
 
@@ -38,7 +41,12 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
   const saving = useServerAction((api, version: number | undefined) => sendSheet(api, entry, bankVersion, version));
   const [doubt, setDoubt] = useState<{ about: 'fail' | 'replace'; sequel: Sequel; version?: number } | null>(null);
   const buttons = useRef<View>(null);
-  useEffect(() => focusIn(buttons.current, 'button'), []);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    if (armed) return focusIn(buttons.current, 'button');
+    const waiting = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(waiting);
+  }, [armed]);
 
   async function save(sequel: Sequel, version = draft.original?.version): Promise<void> {
     setDoubt(null);
@@ -60,7 +68,7 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
       <View ref={buttons} style={styles.buttons}>
         <Button
           label={t('common.save')}
-          disabled={blocked}
+          disabled={!armed || blocked}
           busy={saving.busy}
           style={styles.button}
           onPress={() => ask('show')}
@@ -69,7 +77,7 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
           <Button
             look="quiet"
             label={t('preview.saveNext')}
-            disabled={blocked || saving.busy}
+            disabled={!armed || blocked || saving.busy}
             style={styles.button}
             onPress={() => ask('next')}
           />

@@ -24,13 +24,10 @@ export function TickedRows({ form: { rows, entry, change } }: { form: SheetForm 
         const swap = (): void =>
           change((now) => withAnswer(now, { questionId: id, given: given === null ? !correct : null }));
         return (
-          <WrongLine
-            key={id}
-            row={row}
-            beside={<IconButton icon="close" color="supporting" label={t('line.remove', { id })} onPress={remove} />}
-          >
-            <View style={styles.swap}>
+          <WrongLine key={id} row={row}>
+            <View style={styles.actions}>
               <Button look="link" label={label} onPress={swap} />
+              <IconButton icon="trash-outline" color="supporting" label={t('line.remove', { id })} onPress={remove} />
             </View>
             {fault ? (
               <AppText role="alert" kind="label" color="danger">
@@ -47,4 +44,6 @@ export function TickedRows({ form: { rows, entry, change } }: { form: SheetForm 
   );
 }
 
-const styles = StyleSheet.create({ swap: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  actions: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});
