@@ -9,8 +9,10 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
-import { keysWithin } from './keys';
 import { QuestionLine } from './QuestionLine';
+
+const Facts = memo(AppText);
+const Tick = memo(Icon);
 
 interface Props {
   question: Question;
@@ -35,23 +37,21 @@ export const HitRow = memo(function HitRow({
 }: Props): ReactNode {
   const t = useTranslation();
   const topic = useEdition().topicName(question.topicId, t.language);
-  const toggle = (): void => onToggle(question);
   return (
     <Tappable
       role="checkbox"
       aria-checked={ticked}
       aria-current={active}
       tabIndex={tabStop ? 0 : -1}
-      onPress={toggle}
+      onPress={() => onToggle(question)}
       style={[styles.row, active && styles.active]}
-      {...keysWithin({ ' ': toggle })}
     >
       <QuestionLine imageKey={question.imageKey} passage={useOfficialText(question, language)} matched={matched}>
-        <AppText kind="note">
+        <Facts kind="note">
           {t('picker.facts', { id: question.id, topic, answer: t(`answer.${question.correct}`) })}
-        </AppText>
+        </Facts>
       </QuestionLine>
-      <Icon name={ticked ? 'checkbox' : 'square-outline'} color={ticked ? 'primary' : 'supporting'} />
+      <Tick name={ticked ? 'checkbox' : 'square-outline'} color={ticked ? 'primary' : 'supporting'} />
     </Tappable>
   );
 });

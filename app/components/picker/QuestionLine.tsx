@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Passage } from '@quiz/core/bank/wording';
 import { markWords } from '@quiz/core/search/words';
 import { colors, sizes, space, weights } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Figure } from '../question/Figure';
+
+/** Most keystrokes change a hit's marks and leave its figure as it is. */
+const Thumbnail = memo(Figure);
 
 interface Props {
   imageKey: string | null;
@@ -20,7 +23,7 @@ export function QuestionLine({ imageKey, passage, matched, children }: Props): R
   const text = passage?.text ?? '';
   return (
     <>
-      {imageKey ? <Figure thumbnail imageKey={imageKey} style={styles.figure} /> : null}
+      {imageKey ? <Thumbnail thumbnail imageKey={imageKey} style={styles.figure} /> : null}
       <View style={styles.words}>
         <AppText color="text" lang={passage?.language}>
           {matched

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Category } from '@quiz/core/accounts/user';
 import type { Question } from '@quiz/core/bank/question';
@@ -57,15 +57,21 @@ export function SearchPane({ category, tickedIds, onToggle, autoFocus }: PickerP
     setFigure((now) => ({ ...now, imageKey: '' }));
   }, []);
 
-  function startOver(left = ''): void {
+  const startOver = useCallback((left = '') => {
     setQuery(left);
     setFigure({ imageKey: '', gridOpen: false });
-  }
-
-  function clear(): void {
-    startOver();
-    field.current?.focus();
-  }
+  }, []);
+  const clearButton = useMemo(() => {
+    const clear = (): void => {
+      startOver();
+      field.current?.focus();
+    };
+    return (
+      <View style={styles.clear}>
+        <IconButton icon="close-circle" color="supporting" label={t('picker.clear')} onPress={clear} />
+      </View>
+    );
+  }, [startOver, t]);
 
   function tickNumbers(): void {
     unticked.forEach(toggle);
@@ -111,11 +117,7 @@ export function SearchPane({ category, tickedIds, onToggle, autoFocus }: PickerP
           onSubmitEditing={tickActive}
           style={styles.input}
         />
-        {query ? (
-          <View style={styles.clear}>
-            <IconButton icon="close-circle" color="supporting" label={t('picker.clear')} onPress={clear} />
-          </View>
-        ) : null}
+        {query ? clearButton : null}
       </View>
       <PickerFilters {...{ category, topicId, imageKey, gridOpen, onTopic, onFigure }} />
       <SampleTag />

@@ -1,5 +1,6 @@
 /** Latin letters, their combining accents and digits. An apostrophe of any style ends a word, so `e'` reads as `è`. */
 const WORD = /(?:[0-9A-Za-zÀ-ÖØ-öø-ɏ]|[\u0300-\u036f])+/g;
+const UNACCENTED = /^[0-9a-z]*$/;
 const HYPHEN_AT_LINE_END = /(?<=\p{L})(?:-\s+|\u00ad\s*)(?=\p{Ll})/gu;
 
 export function splitWords(text: string): string[] {
@@ -8,7 +9,9 @@ export function splitWords(text: string): string[] {
 
 /** The form in which words are compared: no case and no accents. */
 export function fold(word: string): string {
-  const plain = word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+  const lower = word.toLowerCase();
+  if (UNACCENTED.test(lower)) return lower;
+  const plain = lower.normalize('NFD').replace(/\p{M}/gu, '');
   return plain.replaceAll('ß', 'ss').replaceAll('œ', 'oe');
 }
 
