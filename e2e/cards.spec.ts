@@ -1,3 +1,4 @@
+import { writeChangedBank } from '@quiz/server/bank/testing/bankFolder';
 import { answerDialog, enterSchoolPage } from './pages/content';
 import { button, field, shown, signIn, tile } from './pages/entry';
 import { answerAll, finishQuiz, questionCard } from './pages/runner';
@@ -112,4 +113,25 @@ test('a teacher’s edit outlives a colleague’s change and a student’s leavi
   await answerDialog(page, 'Remove');
   await expect(shown(page, 'Cards that you set for students appear here')).toBeVisible();
   expect(await student.api.get('/cards')).toEqual([]);
+});
+
+test.describe('with an older edition on the device', () => {
+  test.use({ ownServer: true, sampleBank: true });
+
+  test('a card waits for the update that holds its questions', async ({ page, server, school, student, bank }) => {
+    const questionIds = bank.statements.slice(0, 2).map(({ id }) => id);
+    const older = test.info().outputPath('older');
+    await writeChangedBank(bank.dir, older, { drop: questionIds.slice(1) });
+    await server.cli('bank', 'import', older);
+    await signIn(page, student);
+    await server.cli('bank', 'import', bank.dir);
+    await school.teacher.api.post('/cards', { title: 'Signs', questionIds, assignedTo: [student.user.id] });
+
+    await tile(page, 'Teacher cards').click();
+    await expect(tile(page, 'Signs')).toContainText('Update the questions to start this card');
+    await expect(tile(page, 'Signs')).toBeDisabled();
+    await button(page, 'Update').click();
+    await expect(tile(page, 'Signs')).toContainText('2 questions');
+    await expect(tile(page, 'Signs')).toBeEnabled();
+  });
 });
