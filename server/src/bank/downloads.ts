@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { Failure, notFound } from '../http/failure';
 import { mediaPath } from '../media/files';
+import { inBatches } from './inBatches';
 import { formatBytes, MAX_LANGUAGE_BYTES } from './limits';
 import { findManifest, findPackKeys, findPartSizes, readParts } from './store';
 
@@ -14,12 +15,16 @@ const CACHE_BYTES = 48_000_000;
 const CACHE_ENTRIES = 500;
 /** Higher qualities save a few percent and keep the first student waiting for seconds. */
 const BROTLI_QUALITY = 6;
+/** Each trip to the thread pool waits a turn of the event loop, which is long on a busy server, so trips are few. */
+const PIECE_BYTES = 512 * 1024;
+const FIGURES_READ_AT_ONCE = 64;
 
 export type Encoding = 'br' | 'gzip' | 'identity';
 
 const ENCODERS: Record<Encoding, () => Transform> = {
-  br: () => createBrotliCompress({ params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
-  gzip: () => createGzip(),
+  br: () =>
+    createBrotliCompress({ chunkSize: PIECE_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
+  gzip: () => createGzip({ chunkSize: PIECE_BYTES }),
   identity: () => new PassThrough(),
 };
 
@@ -41,12 +46,15 @@ async function encode(pieces: Iterable<string> | AsyncIterable<string>, encoding
 
 async function* asJsonArray(texts: AsyncIterable<string>): AsyncGenerator<string> {
   let separator = '';
-  yield '[';
+  let piece = '[';
   for await (const text of texts) {
-    yield separator + JSON.stringify(text);
+    piece += separator + JSON.stringify(text);
     separator = ',';
+    if (piece.length < PIECE_BYTES) continue;
+    yield piece;
+    piece = '';
   }
-  yield ']';
+  yield `${piece}]`;
 }
 
 /** The bodies of a bank download. A class asks for the same ones at once, so each is made once and shared. */
@@ -84,7 +92,9 @@ export class Downloads {
       const imageKeys = await findPackKeys(this.context.db, hash);
       if (!imageKeys) throw notFound('pack');
       const figures: Buffer[] = [];
-      for (const key of imageKeys) figures.push(await readFile(mediaPath(this.context.settings, key)));
+      for (const keys of inBatches(imageKeys, FIGURES_READ_AT_ONCE)) {
+        figures.push(...(await Promise.all(keys.map((key) => readFile(mediaPath(this.context.settings, key))))));
+      }
       return Buffer.concat(figures);
     });
   }
