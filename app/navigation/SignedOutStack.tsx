@@ -5,6 +5,7 @@ import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { clearNotifications } from '../services/notifications/notifier';
+import { forgetUploads } from '../services/uploads/forgetUploads';
 import { RouteStack } from './RouteStack';
 import type { RouteEntry } from './types';
 
@@ -21,7 +22,10 @@ export function SignedOutStack(): ReactNode {
     if (shell.builtInServer) return ROUTES;
     return shell.server ? [...ROUTES, SERVER_ROUTE] : [SERVER_ROUTE, ...ROUTES];
   });
-  // Whichever way a sign-in ended, its reminders must not go on sounding.
-  useEffect(clearNotifications, []);
+  useEffect(() => {
+    // Whichever way a sign-in ended, its reminders must not go on sounding, nor its school's pictures stay.
+    clearNotifications();
+    forgetUploads(shell.device).catch(() => undefined);
+  }, [shell]);
   return <RouteStack routes={routes} />;
 }

@@ -28,7 +28,7 @@ export class Shell {
   private stopFollowing?: () => void;
 
   constructor(
-    private readonly device: Device,
+    readonly device: Device,
     readonly builtInServer: string | null,
   ) {
     this.preferences = new Settings<DevicePreferences>(device.rows, 'preferences', {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Row } from '../../components/Row';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { Api } from '../../services/api/client';
-import { DestructiveButton } from './DestructiveButton';
 
 export interface StudentBooking {
   studentId: string;

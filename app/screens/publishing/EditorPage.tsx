@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AppText } from '../../components/AppText';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
 import { LeaveGuard } from '../../components/LeaveGuard';
@@ -9,7 +10,6 @@ import { Page } from '../../components/page/Page';
 import type { Editor } from '../../hooks/useEditor';
 import { useOnline } from '../../hooks/useOnline';
 import { useTranslation } from '../../hooks/useTranslation';
-import { DestructiveButton } from '../bookings/DestructiveButton';
 
 interface Props<Values extends FieldValues> {
   title: string;

@@ -1,9 +1,9 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Confirmation } from '../../components/Confirmation';
-import { FailureNotice } from '../../components/FailureNotice';
-import type { Action } from '../../hooks/useAction';
-import { useTranslation } from '../../hooks/useTranslation';
+import { Button } from './Button';
+import { Confirmation } from './Confirmation';
+import { FailureNotice } from './FailureNotice';
+import type { Action } from '../hooks/useAction';
+import { useTranslation } from '../hooks/useTranslation';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   question: string;
