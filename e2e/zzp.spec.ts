@@ -23,7 +23,8 @@ test('prof', async ({ page, school, student, browser }) => {
           (e) =>
             e.name === 'EventDispatch' && ['input', 'click'].includes(e.args.data.type) && e.ts >= k.ts && e.ts < end,
         ) ?? k;
-      const c = m.filter((e) => e.name === 'Commit' && e.ts > inp.ts).sort((a, b) => a.ts - b.ts)[0] ?? k;
+      if (i == 0) console.log([...new Set(m.map((e) => e.name))].join());
+      const c = m.filter((e) => e.name === 'Layerize' && e.ts > inp.ts).sort((a, b) => a.ts - b.ts)[0] ?? k;
       const sum = (n, to) =>
         (
           m.filter((e) => n.includes(e.name) && e.ts >= k.ts && e.ts < to).reduce((s, e) => s + (e.tdur ?? 0), 0) / 1000

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import type { StudentSummary } from '@quiz/core/accounts/replies';
 import { wallTimeOf } from '@quiz/core/bookings/wallTime';
@@ -30,6 +30,11 @@ export interface SheetForm {
   check(): Promise<boolean>;
 }
 
+type SheetResolver = Resolver<SheetEntry, SheetContext>;
+
+/** Builds the schema at the first check, not while the form opens. */
+const resolver: SheetResolver = (...input) => (yupResolver(newSheetSchema) as unknown as SheetResolver)(...input);
+
 /** The draft on the device holds the values, since three pages work on them and they must outlive all three. */
 export function useSheetForm(draft: SheetDraft): SheetForm {
   const desk = useDesk();
@@ -45,30 +50,32 @@ export function useSheetForm(draft: SheetDraft): SheetForm {
       today: wallTimeOf(desk.device.now(), timeZone).date,
     };
   }, [draft, questions, timeZone, desk]);
-  const { trigger, formState } = useForm<SheetEntry, SheetContext>({
-    resolver: yupResolver(newSheetSchema) as unknown as Resolver<SheetEntry, SheetContext>,
-    context: { today },
-    values: entry,
-    resetOptions: { keepErrors: true },
-  });
+  const { reset, trigger, formState } = useForm<SheetEntry, SheetContext>({ resolver, context: { today } });
   const { errors } = formState;
+  const validate = useCallback(() => {
+    reset(entry, { keepErrors: true });
+    return trigger();
+  }, [entry, reset, trigger]);
   const [checked, setChecked] = useState(false);
   useEffect(() => {
-    if (checked) void trigger();
-  }, [checked, entry, trigger]);
+    if (checked) void validate();
+  }, [checked, validate]);
 
   const rival = findRival(entry, sheets.data ?? []);
+  const student = students?.find(({ id }) => id === entry.studentId);
+  const removed = students !== undefined && !student;
   const stored = sheets.data?.find(({ id }) => id === entry.id);
   return {
     ...{ entry, rows, today, sheets, rival },
     change: (change) => draftsOf(desk).change(draft.id, change),
     students: students ?? [],
-    student: students?.find(({ id }) => id === entry.studentId),
+    student,
     newer: stored && stored.version > (draft.original?.version ?? 1) ? stored : undefined,
-    isFaulty: (field) => field in errors,
+    isFaulty: (field) => field in errors || (checked && field === 'studentId' && removed),
     async check() {
       setChecked(true);
-      return (await trigger()) && !rival && !rows.some((row) => faultOfRow(row, row.question, entry.category));
+      const misfit = rows.some((row) => faultOfRow(row, row.question, entry.category));
+      return (await validate()) && !removed && !rival && !misfit;
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isSampleId } from '@quiz/core/bank/question';
 import { chooseWording } from '@quiz/core/bank/wording';
 import type { ShownRow } from '@quiz/core/sheets/draft';
 import { AppText } from '../../components/AppText';
@@ -24,7 +25,7 @@ export function WrongLine({ row: { questionId, given, question }, children }: Pr
   const copied = question?.texts;
   const fromBank = useOfficialText(copied ? undefined : question, language);
   const passage = copied ? chooseWording((each) => copied[each], language, 'it')?.shown : fromBank;
-  const name = t('question.number', { id: questionId });
+  const name = t(isSampleId(questionId) ? 'question.sampleNumber' : 'question.number', { id: questionId });
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.question}>

@@ -48,7 +48,7 @@ export function ExamFields({ form, fixedStudent, wide }: Props): ReactNode {
         <Select
           icon="person-outline"
           label={t('form.student')}
-          value={entry.studentId}
+          value={fixedStudent || form.student ? entry.studentId : ''}
           options={fixedStudent ? [{ value: entry.studentId, label: fixedStudent }] : options}
           disabled={Boolean(fixedStudent)}
           error={isFaulty('studentId') ? t('form.studentRule') : undefined}
