@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SAMPLE_BANK_DIR } from '../scripts/lib/paths';
 import { choose, launchApp, press, relaunchApp, signIn, type, withServer } from './testing/phoneApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -9,7 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-const world = withServer();
+const world = withServer(SAMPLE_BANK_DIR);
 
 async function pickDate(date: Date) {
   await press('Exam date');
