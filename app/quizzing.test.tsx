@@ -69,7 +69,7 @@ test('a student joins, takes a simulation offline, clears the errors, and syncs 
   await screen.findByText('2 attempts to send');
 
   setOnline(true);
-  await waitFor(() => expect(screen.queryByText(/to send/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/to send/).length).toBe(0));
   const [student] = await world.school.teacher.api.get<any[]>('/students');
   expect(student.lastSimulations).toMatchObject([{ errors: 4, passed: false }]);
 

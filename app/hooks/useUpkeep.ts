@@ -11,6 +11,8 @@ import { LIVE_DATA } from './useServerData';
 
 /** Background work waits this long after launch, so that the first screen is drawn first. */
 const LAUNCH_GRACE_MS = 300;
+/** Long enough for Results to be drawn before any sending starts. */
+const SYNC_AFTER_FINISH_MS = 400;
 
 /** Keeps the desk current: at sign-in, on reconnection, and when the app returns to the foreground. */
 function useCatchingUp(): void {
@@ -34,6 +36,17 @@ function useCatchingUp(): void {
       for (const stop of stops) stop();
     };
   }, [desk, server, queries]);
+}
+
+function useSendingOnFinish(): void {
+  const { study, sync } = useDesk();
+  useEffect(
+    () =>
+      study.store.subscribe((now, before) => {
+        if (now.finished?.attempt !== before.finished?.attempt) setTimeout(() => void sync.run(), SYNC_AFTER_FINISH_MS);
+      }),
+    [study, sync],
+  );
 }
 
 /** Runs a simulation's timer on every screen, waking as each shown second ends. */
@@ -61,5 +74,6 @@ function useTicking(): void {
 
 export function useUpkeep(): void {
   useCatchingUp();
+  useSendingOnFinish();
   useTicking();
 }

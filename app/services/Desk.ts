@@ -19,8 +19,6 @@ import { Settings } from './Settings';
 import { Study } from './study/Study';
 import { Sync } from './study/Sync';
 
-/** Long enough for Results to be drawn before any sending starts. */
-const SYNC_AFTER_FINISH_MS = 400;
 const LAST_SYNC_PATIENCE_MS = 4000;
 
 export interface QuizChoices {
@@ -76,8 +74,6 @@ export class Desk {
       this.device.rows.watch(LIVE_KEY, () => void this.bank.load().catch(() => undefined)),
       this.study.store.subscribe((now, before) => {
         if (before.open && !now.open) void this.bank.quizEnded();
-        if (now.finished?.attempt !== before.finished?.attempt)
-          setTimeout(() => void this.sync.run(), SYNC_AFTER_FINISH_MS);
       }),
     ];
   }
