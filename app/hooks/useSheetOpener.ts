@@ -41,8 +41,12 @@ export function useSheetOpener(): SheetOpener {
 
   function leaveFor(saved: SheetDraft, page: { name: string; params: object }): void {
     navigation.dispatch((state: NavigationState) => {
-      const routes = [...state.routes.filter(({ name }) => !FORM_PAGES.includes(name)), page];
-      return CommonActions.reset({ routes, index: routes.length - 1 } as NavigationState);
+      const routes = [
+        ...state.routes.filter(({ name }) => !FORM_PAGES.includes(name)),
+        { ...page, key: desk.device.newId() },
+      ];
+      // The stack keeps its key, or the browser's history would keep the closed pages.
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
     drafts.remove(saved.id);
   }

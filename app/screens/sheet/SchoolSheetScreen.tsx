@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { rowsOfSheet } from '@quiz/core/sheets/draft';
 import type { Sheet } from '@quiz/core/sheets/sheet';
 import { Button } from '../../components/Button';
-import { Confirmation } from '../../components/Confirmation';
-import { FailureNotice } from '../../components/FailureNotice';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import { Section } from '../../components/Section';
@@ -50,34 +49,16 @@ export function SchoolSheetScreen(): ReactNode {
 
 function Withdrawal({ sheet, offline }: { sheet: Sheet; offline: boolean }): ReactNode {
   const t = useTranslation();
-  /** The version that the teacher asked to withdraw. */
-  const [asked, setAsked] = useState<number | null>(null);
-  const withdrawal = useServerAction((api) => api.call('POST', `/sheets/${sheet.id}/withdraw`, { version: asked }));
-  const close = (): void => setAsked(null);
+  const { id, version, studentName } = sheet;
+  const withdrawal = useServerAction((api) => api.call('POST', `/sheets/${id}/withdraw`, { version }));
   return (
-    <>
-      <FailureNotice failure={withdrawal.failure} />
-      <Button
-        look="quiet"
-        icon="trash-outline"
-        label={t('withdraw.submit')}
-        disabled={offline}
-        onPress={() => setAsked(sheet.version)}
-      />
-      {asked === null ? null : (
-        <Confirmation
-          tone="danger"
-          icon="trash-outline"
-          title={t('withdraw.title')}
-          message={t('withdraw.message', { name: sheet.studentName })}
-          confirm={{
-            label: t('withdraw.submit'),
-            busy: withdrawal.busy,
-            onPress: () => void withdrawal.run().then(close),
-          }}
-          onClose={close}
-        />
-      )}
-    </>
+    <DestructiveButton
+      icon="trash-outline"
+      label={t('withdraw.submit')}
+      question={t('withdraw.title')}
+      consequence={t('withdraw.message', { name: studentName })}
+      disabled={offline}
+      action={withdrawal}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { groupBy } from '@quiz/core/collections';
-import { fold } from '@quiz/core/search/words';
+import { findStudents } from '@quiz/core/search/findStudents';
 import { BankNotice } from '../../components/BankNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/form/Field';
@@ -12,29 +12,18 @@ import { DraftNotices } from '../sheet/DraftNotices';
 import { usePreparedPicker } from '../sheet/usePreparedPicker';
 import { StudentRow } from './StudentRow';
 
-const BETWEEN_NAMES = /[\s'’]+/;
-
 export function StudentsScreen(): ReactNode {
   const t = useTranslation();
   const students = useStudents();
   const sheets = useSheetSummaries().data;
   const [query, setQuery] = useState('');
-  const searching = query !== '';
   usePreparedPicker();
 
   const sheetsByStudent = useMemo(
     () => groupBy(sheets?.filter(({ withdrawn }) => !withdrawn) ?? [], ({ studentId }) => studentId),
     [sheets],
   );
-  const names = useMemo(
-    () =>
-      searching ? students.data?.map(({ displayName, username }) => fold(`${displayName} ${username}`)) : undefined,
-    [students.data, searching],
-  );
-  const wanted = fold(query).split(BETWEEN_NAMES);
-  const found = names
-    ? students.data?.filter((_, n) => wanted.every((word) => names[n]?.includes(word)))
-    : students.data;
+  const found = students.data && findStudents(students.data, query);
 
   return (
     <ListPage
@@ -60,7 +49,7 @@ export function StudentsScreen(): ReactNode {
           <ServerDataState of={students} />
         </>
       }
-      empty={found && <EmptyState icon="people-outline" message={t(searching ? 'students.nobody' : 'students.none')} />}
+      empty={found && <EmptyState icon="people-outline" message={t(query ? 'students.nobody' : 'students.none')} />}
       renderItem={(student) => <StudentRow student={student} latestSheet={sheetsByStudent.get(student.id)?.[0]} />}
     />
   );
