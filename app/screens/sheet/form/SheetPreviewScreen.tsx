@@ -55,16 +55,17 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
     else opener.showSaved(draft);
   }
 
-  function ask(sequel: Sequel): void {
-    if (newer) setDoubt({ about: 'replace', sequel, version: newer.version });
-    else if (!entry.passed && passesExam(entry.errors)) setDoubt({ about: 'fail', sequel });
-    else void save(sequel);
+  /** `version` is the newer one that the teacher has agreed to replace. */
+  function ask(sequel: Sequel, version?: number): void {
+    if (newer && newer.version !== version) setDoubt({ about: 'replace', sequel, version: newer.version });
+    else if (!entry.passed && passesExam(entry.errors)) setDoubt({ about: 'fail', sequel, version });
+    else void save(sequel, version);
   }
 
   const blocked = sheets.offline || rival !== undefined;
   const footer = (
     <>
-      {newer || blocked ? null : <FailureNotice failure={saving.failure} />}
+      <FailureNotice failure={sheets.offline ? { kind: 'unreachable' } : saving.failure} />
       <View ref={buttons} style={styles.buttons}>
         <Button
           label={t('common.save')}
@@ -106,7 +107,10 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
             name: newer?.authorName ?? name,
             errors: t('common.errors', { count: entry.errors }),
           })}
-          confirm={{ label: t(`preview.${doubt.about}`), onPress: () => void save(doubt.sequel, doubt.version) }}
+          confirm={{
+            label: t(`preview.${doubt.about}`),
+            onPress: () => void (doubt.about === 'replace' ? ask : save)(doubt.sequel, doubt.version),
+          }}
           onClose={() => setDoubt(null)}
         />
       ) : null}

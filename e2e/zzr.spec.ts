@@ -1,0 +1,191 @@
+import type { Sheet } from '@quiz/core/sheets/sheet';
+import { button, field, openTab, shown, signIn, submitSignIn, tile } from './pages/entry';
+import { distinctStatements, hit, openForm, recordByApi, searchBox, tickNumbers, wrongCard } from './pages/sheet';
+import { expectAccessible } from './support/accessibility';
+import { signInByApi } from './support/api';
+import type { Statement } from './support/bank';
+import { DESKTOP, goOffline, goOnline } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+const SAVED = 'Saved. The student can see it now.';
+
+test.use(DESKTOP);
+
+test('the picker names bad numbers, and narrows by topic and figure', async ({ page, school, student, bank }) => {
+  const [first, second] = distinctStatements(bank, 2) as [Statement, Statement];
+  const foreign = bank.statements.find(({ categories }) => !categories.includes('B'));
+  await signIn(page, school.teacher);
+  await openForm(page, student);
+
+  await searchBox(page).fill(`n. ${first.id};99999 e ${second.id}/${foreign?.id ?? ''}`);
+  await expect(shown(page, /^Unknown number: 99999\./)).toBeVisible();
+  await button(page, 'Tick all 2').click();
+  await expect(searchBox(page)).toHaveValue(['99999', foreign?.id ?? []].flat().join(' '));
+  await button(page, 'Clear the search').click();
+
+  const topic = bank.topicName(first.topicId);
+  await field(page, 'Topic').selectOption({ label: topic });
+  const inTopic = bank.ofCategory('B').filter(({ topicId }) => topicId === first.topicId);
+  await expect(shown(page, `${inTopic.length} questions in category B`)).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toContainText(topic);
+  await button(page, 'Figure').click();
+  const cell = button(page, /^Figure of no/).first();
+  const { figure } = bank.statement((await cell.getAttribute('aria-label'))?.split(' ').at(-1) ?? '');
+  await expectAccessible(page);
+  await cell.click();
+  await expect(
+    shown(page, `${inTopic.filter((each) => each.figure === figure).length} questions in category B`),
+  ).toBeVisible();
+
+  await button(page, 'Discard this draft').click();
+  await button(page.getByRole('dialog'), 'Discard this draft').click();
+  await button(page, 'Record a sheet').click();
+  await expect(button(page, 'Check: pass, 0 errors')).toBeVisible();
+});
+
+test('Enter never guesses between figures that share a sentence', async ({ page, school, student, bank }) => {
+  const alike = bank.ofCategory('B').filter(({ figure }) => figure);
+  const twin = alike.findLast((one) => alike.some(({ it, figure }) => it === one.it && figure !== one.figure));
+  if (!twin) return test.skip(true, 'No sentence of this bank has two figures');
+  await signIn(page, school.teacher);
+  await openForm(page, student);
+  await searchBox(page).fill(twin.it);
+  await expect(shown(page, /^These words go with/)).toBeVisible();
+  await searchBox(page).press('Enter');
+  await expect(button(page, 'Check: pass, 0 errors')).toBeVisible();
+  await button(page, `Figure of no. ${twin.id}`).press('Enter');
+  await expect(hit(page, twin.id)).toHaveAttribute('aria-current', 'true');
+  await page.keyboard.press('Enter');
+  await expect(wrongCard(page, twin.id)).toBeVisible();
+});
+
+test.describe('on the sample bank', () => {
+  test.use({ sampleBank: true });
+
+  test('a draft outlives a reload, an outage and a sign-out, and is saved once', async ({
+    page,
+    server,
+    school,
+    student,
+    bank,
+  }) => {
+    const missed = distinctStatements(bank, 5);
+    await signIn(page, school.teacher);
+    await openForm(page, student);
+    await field(page, 'Exam date').fill('2025-05-05');
+    await tickNumbers(page, missed.slice(0, 3));
+    await goOffline(page);
+    await page.reload();
+    await tickNumbers(page, missed.slice(3, 4));
+    await button(page, 'Check: fail, 4 errors').click();
+    await expect(shown(page, /^Saving needs a connection/)).toBeVisible();
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    await expect(button(page, 'Save')).toBeDisabled();
+
+    const password = 'another long password';
+    await school.teacher.api.post('/me/password', { currentPassword: school.teacher.password, password });
+    await goOnline(page);
+    await submitSignIn(page, { username: school.teacher.username, password });
+    await expect(button(page, /^(Continue|Save)$/)).toBeVisible();
+    await page.goto('/');
+    await expect(shown(page, 'Giulia Rossi · 4 errors')).toBeVisible();
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    await button(page, 'Continue').click();
+    await button(page, 'Check: fail, 4 errors').click();
+
+    await page.route(`${server.url}/sheets`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, 'Save').click();
+    await expect(shown(page, /server cannot be reached/)).toBeVisible();
+    await button(page, 'Change something').click();
+    await tickNumbers(page, missed.slice(4));
+    await button(page, 'Check: fail, 5 errors').click();
+    await button(page, 'Save').dblclick();
+    await expect(shown(page, SAVED)).toBeVisible();
+    expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ date: '2025-05-05', errors: 5, version: 2 }]);
+    await page.goto('/');
+    await expect(tile(page, 'Giulia Rossi')).toContainText('Exam 5 May 2025: fail, 5 errors');
+    await expect(shown(page, 'Unfinished sheet')).toBeHidden();
+  });
+
+  test('slips are stopped before they are saved', async ({ page, school, student, bank }) => {
+    const notForAM = bank.ofCategory('B').filter(({ categories }) => !categories.includes('AM'));
+    await recordByApi(school, student, []);
+    await signIn(page, school.teacher);
+    await openTab(page, 'Sheets');
+    await button(page, 'Record a sheet').click();
+    await field(page, 'Exam date').fill('2999-01-01');
+    await button(page, /^Check/).click();
+    await expect(shown(page, 'Choose the student')).toBeVisible();
+    await expect(shown(page, /^Enter a full date/)).toBeVisible();
+    await expectAccessible(page);
+    await field(page, 'Student').selectOption({ label: 'Giulia Rossi' });
+    await expect(shown(page, 'Choose the student')).toBeHidden();
+    await field(page, 'Exam date').fill('2025-05-05');
+    await expect(shown(page, /already has a sheet/)).toBeVisible();
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    await field(page, 'Exam date').fill('2025-05-06');
+
+    await tickNumbers(page, notForAM.slice(0, 1));
+    await field(page, 'Category').selectOption('AM');
+    await button(page, /^Check/).click();
+    await expect(shown(page, /^Not in category AM/)).toBeVisible();
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    await expect(shown(page, 'Mend what is marked in red first')).toBeVisible();
+    await field(page, 'Category').selectOption('B');
+
+    await field(page, 'Result').selectOption({ label: 'Failed' });
+    await button(page, 'Check: fail, 1 error').click();
+    await button(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toContainText('Giulia Rossi would have passed');
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    expect(await student.api.get<Sheet[]>('/sheets')).toHaveLength(1);
+    await button(page, 'Save as failed').click();
+    await expect(shown(page, SAVED)).toBeVisible();
+    expect((await student.api.get<Sheet[]>('/sheets'))[0]).toMatchObject({ date: '2025-05-06', passed: false });
+  });
+
+  test('the second of two teachers is told and loses nothing; a withdrawal keeps the history', async ({
+    page,
+    server,
+    school,
+    student,
+    bank,
+  }) => {
+    const missed = distinctStatements(bank, 2);
+    const { id } = await recordByApi(school, student, missed.slice(0, 1));
+    const username = `second-${id.slice(0, 8)}`;
+    const added = await server.cli('teacher', 'add', username, '--school', school.id, '--name', 'Paola Neri', '--json');
+    const colleague = await signInByApi(server, JSON.parse(added));
+    await signIn(page, school.teacher);
+    await openTab(page, 'Sheets');
+    await expect(page.getByRole('heading', { name: '5 May 2025' })).toBeVisible();
+    await expectAccessible(page);
+    await tile(page, 'Giulia Rossi').click();
+    await button(page, 'Correct').click();
+    await tickNumbers(page, missed.slice(1));
+    await button(page, 'Check: pass, 2 errors').click();
+    await expect(button(page, 'Save')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+
+    const theirs = { studentId: student.user.id, date: '2025-05-05', passed: false, errors: 7, wrong: [], version: 1 };
+    await colleague.api.send('PUT', `/sheets/${id}`, theirs);
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Paola Neri has changed this sheet meanwhile')).toBeVisible();
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ errors: 7 }]);
+    await button(page, 'Save').click();
+    await button(page, 'Replace').click();
+    await expect(shown(page, SAVED)).toBeVisible();
+    expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ errors: 2, version: 3 }]);
+
+    await button(page, 'Withdraw').click();
+    await button(page.getByRole('dialog'), 'Withdraw').click();
+    await expect(shown(page, 'This sheet is withdrawn')).toBeVisible();
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    expect(await student.api.get<Sheet[]>('/sheets')).toEqual([]);
+    await tile(page, 'Corrected by Paola Neri').click();
+    await expect(page.getByRole('dialog')).toContainText('7 errors are not listed');
+    await page.screenshot({ path: '/tmp/sheet/shots/r-' + Date.now() + '.png' });
+    await expectAccessible(page);
+  });
+});
