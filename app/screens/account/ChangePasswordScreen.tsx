@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { PASSWORD_LENGTH, passwordChangeSchema, type PasswordChange } from '@quiz/core/accounts/schemas';
+import { passwordChangeSchema, type PasswordChange } from '@quiz/core/accounts/schemas';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
-import { FormField } from '../../components/form/FormField';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import { useDesk } from '../../context/DeskContext';
 import { useAction } from '../../hooks/useAction';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useTranslation } from '../../hooks/useTranslation';
-import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from './accountFields';
+import { AccountField } from './AccountField';
 
 export function ChangePasswordScreen(): ReactNode {
   const t = useTranslation();
@@ -22,11 +21,7 @@ export function ChangePasswordScreen(): ReactNode {
     await api.call('POST', '/me/password', request);
     setChanged(true);
   });
-  const { control, submit, leadsTo } = useActionForm(
-    passwordChangeSchema,
-    { currentPassword: '', password: '' },
-    change,
-  );
+  const form = useActionForm(passwordChangeSchema, { currentPassword: '', password: '' }, change);
   if (changed) {
     return (
       <Page title={t('password.title')}>
@@ -38,24 +33,10 @@ export function ChangePasswordScreen(): ReactNode {
   return (
     <Page title={t('password.title')}>
       <AppText>{t('password.lead')}</AppText>
-      <FormField
-        control={control}
-        name="currentPassword"
-        label={t('field.currentPassword')}
-        rule={t('rule.required')}
-        {...PASSWORD_FIELD}
-        {...leadsTo('password')}
-      />
-      <FormField
-        control={control}
-        name="password"
-        label={t('field.newPassword')}
-        rule={t('rule.password', PASSWORD_LENGTH)}
-        {...NEW_PASSWORD_FIELD}
-        onSubmitEditing={submit}
-      />
+      <AccountField form={form} name="currentPassword" kind="currentPassword" next="password" />
+      <AccountField form={form} name="password" kind="newPassword" />
       <FailureNotice failure={change.failure} />
-      <Button label={t('password.title')} busy={change.busy} onPress={submit} />
+      <Button label={t('password.title')} busy={change.busy} onPress={form.submit} />
     </Page>
   );
 }

@@ -2,32 +2,31 @@ import type { ReactNode } from 'react';
 import { accountDeletionSchema, type AccountDeletion } from '@quiz/core/accounts/schemas';
 import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
-import { FormField } from '../../components/form/FormField';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import { useDesk } from '../../context/DeskContext';
 import { useAction } from '../../hooks/useAction';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useTranslation } from '../../hooks/useTranslation';
-import { PASSWORD_FIELD } from './accountFields';
+import { AccountField } from './AccountField';
 
 export function DeleteAccountScreen(): ReactNode {
   const t = useTranslation();
   const desk = useDesk();
   const deletion = useAction(({ password }: AccountDeletion) => desk.deleteAccount(password));
-  const { control, submit } = useActionForm(accountDeletionSchema, { password: '' }, deletion);
+  const form = useActionForm(accountDeletionSchema, { password: '' }, deletion);
   return (
     <Page title={t('delete.title')}>
       <Notice tone="warning" icon="warning-outline" title={t('delete.warning')} detail={t('delete.detail')} />
-      <FormField
-        control={control}
-        name="password"
-        label={t('field.password')}
-        rule={t('rule.required')}
-        {...PASSWORD_FIELD}
-      />
+      <AccountField form={form} name="password" kind="password" />
       <FailureNotice failure={deletion.failure} />
-      <Button look="danger" icon="trash-outline" label={t('delete.submit')} busy={deletion.busy} onPress={submit} />
+      <Button
+        look="danger"
+        icon="trash-outline"
+        label={t('delete.submit')}
+        busy={deletion.busy}
+        onPress={form.submit}
+      />
     </Page>
   );
 }
