@@ -17,7 +17,7 @@ export interface SheetForm {
   rows: ShownRow[];
   change(change: (entry: SheetEntry) => SheetEntry): void;
   today: string;
-  students: readonly StudentSummary[];
+  students: readonly StudentSummary[] | undefined;
   student: StudentSummary | undefined;
   sheets: ServerData<SheetSummary[]>;
   /** Another sheet that holds the same exam. */
@@ -61,14 +61,15 @@ export function useSheetForm(draft: SheetDraft): SheetForm {
     if (checked) void validate();
   }, [checked, validate]);
 
+  const change = useCallback<SheetForm['change']>((edit) => draftsOf(desk).change(draft.id, edit), [desk, draft.id]);
   const rival = findRival(entry, sheets.data ?? []);
   const student = students?.find(({ id }) => id === entry.studentId);
   const removed = students !== undefined && !student;
   const stored = sheets.data?.find(({ id }) => id === entry.id);
   return {
     ...{ entry, rows, today, sheets, rival },
-    change: (change) => draftsOf(desk).change(draft.id, change),
-    students: students ?? [],
+    change,
+    students,
     student,
     newer: stored && stored.version > (draft.original?.version ?? 1) ? stored : undefined,
     isFaulty: (field) => field in errors || (checked && field === 'studentId' && removed),
