@@ -36,7 +36,7 @@ export function StudentScreen(): ReactNode {
               {student.displayName}
             </AppText>
             <AppText>{`${t('home.category', { category: student.category })} · ${student.username}`}</AppText>
-            <Button icon="add-outline" label={t('sheets.record')} onPress={() => opener.record(student)} />
+            <Button eager icon="add-outline" label={t('sheets.record')} onPress={() => opener.record(student)} />
           </Card>
           <Section title={t('sheets.title')}>
             {sheets?.length === 0 ? <AppText>{t('student.noSheets')}</AppText> : null}

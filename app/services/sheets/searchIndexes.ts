@@ -6,9 +6,9 @@ import { WordIndex } from '@quiz/core/search/WordIndex';
 import type { Edition } from '../bank/Edition';
 
 /** Indexing gives way to typing this often. */
-const SLICE_MS = 10;
+const SLICE_MS = 6;
 const STATEMENTS_A_STEP = 50;
-const STATEMENTS_A_READ = 2500;
+const STATEMENTS_A_READ = 1000;
 
 export interface Indexing {
   indexes: WordIndexes;

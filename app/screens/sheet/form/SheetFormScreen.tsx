@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { columnStyles, PageFrame } from '../../../components/page/PageFrame';
 import { keysWithin } from '../../../components/picker/keys';
 import { space } from '../../../constants/theme';
+import { useAfterPaint } from '../../../hooks/useAfterPaint';
 import { useScreenSize } from '../../../hooks/useScreenSize';
 import { useSheetForm } from '../../../hooks/useSheetForm';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -31,6 +32,7 @@ function FormPage({ draft }: DraftProps): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
   const { wide } = useScreenSize();
+  const painted = useAfterPaint();
   const form = useSheetForm(draft);
   const { entry } = form;
   const draftId = draft.id;
@@ -59,14 +61,15 @@ function FormPage({ draft }: DraftProps): ReactNode {
       <TickedRows form={form} />
       {wide ? null : (
         <Button
+          eager
           look="quiet"
           icon="search-outline"
           label={t('form.add')}
           onPress={() => navigation.navigate('SheetPicker', { draftId })}
         />
       )}
-      <ResultFields form={form} />
-      {holdsWork(draft) ? <DiscardDraft draftId={draftId} /> : null}
+      {painted ? <ResultFields form={form} /> : null}
+      {painted && holdsWork(draft) ? <DiscardDraft draftId={draftId} /> : null}
     </ScrollView>
   );
   const submit = (
