@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import type { Question } from '@quiz/core/bank/question';
 import type { Findings } from '@quiz/core/search/findQuestions';
@@ -8,8 +8,9 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { HitRow } from './HitRow';
 
-/** A keystroke redraws only this many hits before it is painted. The others follow as soon as there is time. */
+/** A keystroke redraws only this many hits before it is painted. The others follow a moment later. */
 const URGENT_HITS = 3;
+const LAG_MS = 80;
 const FIRST_PAGE = 10;
 const PAGE = 20;
 
@@ -25,7 +26,7 @@ export function HitList({ findings, tickedIds, active, onToggle }: Props): React
   const t = useTranslation();
   const ownLanguage = useUser().language;
   const { hits } = findings;
-  const lagging = useDeferredValue<Findings | null>(findings, null);
+  const [lagging, setLagging] = useState<Findings | null>(null);
   const list = useRef<ScrollView>(null);
   const scrolled = useRef(false);
   const [drawn, setDrawn] = useState<{ findings: Findings; count: number }>();
@@ -34,6 +35,8 @@ export function HitList({ findings, tickedIds, active, onToggle }: Props): React
 
   useEffect(() => {
     if (scrolled.current) list.current?.scrollTo({ y: 0, animated: false });
+    const waiting = setTimeout(() => startTransition(() => setLagging(findings)), LAG_MS);
+    return () => clearTimeout(waiting);
   }, [findings]);
 
   useEffect(() => {
