@@ -6,14 +6,20 @@ import type { TappableProps } from './Tappable';
 /** How far a finger may slide and still tap. */
 const SLOP = 10;
 
+/** As with Pressable, a touch that turns into a scroll at once shows no press. */
+const PRESS_DELAY_MS = 50;
+
 let touched: { control: EventTarget; x: number; y: number } | null = null;
+let pressing: ReturnType<typeof setTimeout> | undefined;
 
 function showPress({ currentTarget, clientX, clientY }: PointerEvent<HTMLElement>): void {
-  currentTarget.style.opacity = String(opacity.pressed);
+  clearTimeout(pressing);
+  pressing = setTimeout(() => (currentTarget.style.opacity = String(opacity.pressed)), PRESS_DELAY_MS);
   touched = { control: currentTarget, x: clientX, y: clientY };
 }
 
 function endPress({ currentTarget }: PointerEvent<HTMLElement>): void {
+  clearTimeout(pressing);
   currentTarget.style.opacity = '';
 }
 

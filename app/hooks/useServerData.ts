@@ -40,7 +40,7 @@ export function useServerData<Data>(path: string): ServerData<Data> {
     queryKey: [LIVE_DATA, path],
     queryFn: () => copies.fetch<Data>(path),
     networkMode: 'always',
-    retry: (count, reason) => count < RETRIES && isOutage(reason),
+    retry: (count, reason) => online && count < RETRIES && isOutage(reason),
   });
   const again = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
   useFocusEffect(again);

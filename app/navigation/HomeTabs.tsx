@@ -1,5 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import type { Role } from '@quiz/core/accounts/user';
 import { lazily } from '../components/lazily';
 import { useUser } from '../context/DeskContext';
@@ -9,14 +11,23 @@ import { teacherScreen } from './sheetRoutes';
 import { TabCapsule } from './TabCapsule';
 import type { TabParams } from './types';
 
-/** The charts' code is fetched once Home has settled, so that Stats opens at once. */
+/** Stats is built unseen once Home has settled, so that it opens at once. */
 const PRELOAD_AFTER_MS = 1000;
 
 const StatsScreen = lazily(async () => (await import('../screens/stats/StatsScreen')).StatsScreen);
 
+function QuizTab(): ReactNode {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
+  useEffect(() => {
+    const preloading = setTimeout(() => navigation.preload('Stats'), PRELOAD_AFTER_MS);
+    return () => clearTimeout(preloading);
+  }, [navigation]);
+  return <QuizScreen />;
+}
+
 export const TABS: Record<Role, { name: keyof TabParams; screen: ComponentType }[]> = {
   student: [
-    { name: 'Quiz', screen: QuizScreen },
+    { name: 'Quiz', screen: QuizTab },
     { name: 'Stats', screen: StatsScreen },
     { name: 'School', screen: lazily(async () => (await import('../screens/school/SchoolScreen')).SchoolScreen) },
     { name: 'Profile', screen: ProfileScreen },
@@ -38,15 +49,13 @@ export const TABS: Record<Role, { name: keyof TabParams; screen: ComponentType }
   ],
 };
 
+// Off by default on the web, where the tabs out of view would stay in reach of the keyboard.
+enableScreens();
+
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeTabs(): ReactNode {
   const { role } = useUser();
-  useEffect(() => {
-    if (role !== 'student') return;
-    const preloading = setTimeout(() => StatsScreen.preload().catch(() => undefined), PRELOAD_AFTER_MS);
-    return () => clearTimeout(preloading);
-  }, [role]);
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabCapsule {...bar} />}>
       {TABS[role].map(({ name, screen }) => (

@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { AttemptSummary } from '@quiz/core/history/History';
 import { Section } from '../../components/Section';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AttemptRow } from './AttemptRow';
 
 const SHOWN = 3;
 
-/** These lie at the foot of Home, so they are drawn after the rest. */
 export function LatestAttempts({ attempts }: { attempts: readonly AttemptSummary[] }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  if (!useAfterPaint() || attempts.length === 0) return null;
+  if (attempts.length === 0) return null;
   const latest = attempts.slice(-SHOWN).reverse();
   return (
     <Section title={t('home.latest')} link={{ label: t('home.all'), onPress: () => navigation.navigate('Attempts') }}>

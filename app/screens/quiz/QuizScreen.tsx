@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tallySimulations } from '@quiz/core/history/stats';
+import { AfterPaint } from '../../components/AfterPaint';
 import { AppText } from '../../components/AppText';
 import { BankNotice } from '../../components/BankNotice';
 import { NumberCard } from '../../components/NumberCard';
@@ -52,9 +53,11 @@ export function QuizScreen(): ReactNode {
       {short ? null : tally}
       <CardTiles />
       {short ? tally : null}
-      <LazySchoolAlerts />
-      <SyncNotice />
-      <LatestAttempts attempts={attempts} />
+      <AfterPaint>
+        <LazySchoolAlerts />
+        <SyncNotice />
+        <LatestAttempts attempts={attempts} />
+      </AfterPaint>
     </Page>
   );
 }

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { PageFrame } from '../../components/page/PageFrame';
 import { useDesk, useEdition } from '../../context/DeskContext';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useKeys } from '../../hooks/useKeys';
 import { useReadyQuestions } from '../../hooks/useReadyQuestions';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useWantedOrIdle } from '../../hooks/useWantedOrIdle';
 import { AnswerCards } from './runner/AnswerCards';
 import { FinishConfirmation } from './runner/FinishConfirmation';
 import { Paging } from './runner/Paging';
@@ -15,15 +14,12 @@ import { createQuizView, QuizViewContext, useQuiz, useQuizView } from './runner/
 import { TimerBadge } from './runner/TimerBadge';
 import { useLeavingWhenOver } from './runner/useLeavingWhenOver';
 
-/** Home mounts this ahead, unseen. It is then built in the background, so that Home stays quick to the touch. */
+/** Home mounts this ahead, unseen. */
 export function RunnerScreen(): ReactNode {
   const desk = useDesk();
-  const navigation = useNavigation();
   const [view] = useState(() => createQuizView(desk));
-  const [wantedAtOnce] = useState(navigation.isFocused);
-  const painted = useAfterPaint();
   useLeavingWhenOver();
-  return <QuizViewContext value={view}>{wantedAtOnce || painted ? <Runner /> : null}</QuizViewContext>;
+  return <QuizViewContext value={view}>{useWantedOrIdle() ? <Runner /> : null}</QuizViewContext>;
 }
 
 const Runner = memo(function Runner(): ReactNode {

@@ -2,20 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { TeacherCard } from '@quiz/core/cards/card';
 import { Tile } from '../../components/Tile';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useServerData } from '../../hooks/useServerData';
 import { useTranslation } from '../../hooks/useTranslation';
 
-export function TeacherCardsTile(): ReactNode {
+function CardsTile({ count }: { count?: number }): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();
-  const count = useServerData<TeacherCard[]>('/cards').data?.length;
   return (
     <Tile
       icon="school-outline"
       title={t('tile.teacherCards')}
       count={count}
-      note={t(count === 0 ? 'tile.noTeacherCards' : 'tile.assigned')}
+      note={count === undefined ? '' : t(count > 0 ? 'tile.assigned' : 'tile.noTeacherCards')}
       onPress={() => navigation.navigate('TeacherCards')}
     />
   );
+}
+
+function CountedTile(): ReactNode {
+  return <CardsTile count={useServerData<unknown[]>('/cards').data?.length} />;
+}
+
+/** The count comes from the server or its last copy, and Home does not wait for the code that reads those. */
+export function TeacherCardsTile(): ReactNode {
+  return useAfterPaint() ? <CountedTile /> : <CardsTile />;
 }

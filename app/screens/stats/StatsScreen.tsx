@@ -1,17 +1,22 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { AfterPaint } from '../../components/AfterPaint';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/page/Page';
 import { SampleTag } from '../../components/SampleTag';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useCountedAttempts } from '../../hooks/useHistory';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useWantedOrIdle } from '../../hooks/useWantedOrIdle';
 import { ErrorLineCard } from './ErrorLineCard';
 import { TopicBars } from './TopicBars';
 
+/** Home mounts this ahead, unseen, and it is then built in the background. */
 export function StatsScreen(): ReactNode {
+  return useWantedOrIdle() ? <Stats /> : null;
+}
+
+const Stats = memo(function Stats(): ReactNode {
   const t = useTranslation();
   const attempts = useCountedAttempts();
-  const painted = useAfterPaint();
   return (
     <Page title={t('tab.Stats')}>
       {attempts.length === 0 ? (
@@ -20,9 +25,11 @@ export function StatsScreen(): ReactNode {
         <>
           <SampleTag />
           <ErrorLineCard attempts={attempts} />
-          {painted ? <TopicBars attempts={attempts} /> : null}
+          <AfterPaint>
+            <TopicBars attempts={attempts} />
+          </AfterPaint>
         </>
       )}
     </Page>
   );
-}
+});

@@ -3,8 +3,14 @@ import type { Attempt } from '@quiz/core/quiz/attempt';
 import { parseRow } from '../device/json';
 import type { Device, Row } from '../device/types';
 
-/** Past this many new entries, they are folded together so that launch reads few rows. */
-const ENTRIES_BEFORE_FOLDING = 24;
+/** Entries are folded together once they hold this many outdated items, so that launch reads little. */
+const OUTDATED_BEFORE_FOLDING = 500;
+/** What reading one more row costs, counted in items. */
+const ROW_COST = 15;
+
+function costOf({ attempts, progress }: HistoryEntry): number {
+  return ROW_COST + attempts.length + progress.length;
+}
 
 /**
  * One student's finished attempts on this device. Each attempt has a row, and the history is a set of entry rows that
@@ -13,8 +19,8 @@ const ENTRIES_BEFORE_FOLDING = 24;
 export class Journal {
   readonly history = new History();
   readonly entryPrefix: string;
-  /** The stored entries that `history` includes. */
-  private readonly absorbed = new Set<string>();
+  /** The stored entries that `history` includes, with the cost of reading each. */
+  private readonly absorbed = new Map<string, number>();
   private readonly unsaved: { attempts: readonly Attempt[]; entry: HistoryEntry }[] = [];
 
   constructor(
@@ -33,7 +39,7 @@ export class Journal {
       const entry = parseRow<HistoryEntry>(texts[n]);
       if (!entry) return;
       this.history.add(entry);
-      this.absorbed.add(key);
+      this.absorbed.set(key, costOf(entry));
     });
     return keys.length > 0;
   }
@@ -54,11 +60,11 @@ export class Journal {
   }
 
   async foldIfLong(): Promise<void> {
-    if (this.unsaved.length > 0 || this.absorbed.size < ENTRIES_BEFORE_FOLDING) return;
-    const entries = splitEntry(this.history.toEntry());
-    if (this.absorbed.size < entries.length + ENTRIES_BEFORE_FOLDING) return;
-    const folded = [...this.absorbed];
-    await this.writeEntries(entries);
+    const stored = [...this.absorbed.values()].reduce((sum, cost) => sum + cost, 0);
+    const needed = this.history.attempts.size + this.history.progress.size;
+    if (this.unsaved.length > 0 || stored - needed < OUTDATED_BEFORE_FOLDING) return;
+    const folded = [...this.absorbed.keys()];
+    await this.writeEntries(splitEntry(this.history.toEntry()));
     await this.device.rows.remove(folded);
     for (const key of folded) this.absorbed.delete(key);
   }
@@ -77,7 +83,7 @@ export class Journal {
     for (const entry of entries) {
       const key = this.entryPrefix + this.device.newId();
       await this.device.rows.write([[key, JSON.stringify(entry)]]);
-      this.absorbed.add(key);
+      this.absorbed.set(key, costOf(entry));
     }
   }
 }

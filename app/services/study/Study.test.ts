@@ -50,7 +50,7 @@ describe('a killed app', () => {
 
   test('keeps the whole history when the kill falls while entries are folded', async () => {
     const before = await world.signedIn();
-    for (let n = 0; n < 30; n++) await before.take(before.questions.slice(n, n + 3), (position) => position === 0);
+    for (let n = 0; n < 40; n++) await before.take(before.questions.slice(n, n + 3), (position) => position === 0);
     const entries = (app: typeof before) =>
       [...app.device.rows.keys()].filter((key) => key.includes('/history/')).length;
     let left = 0;

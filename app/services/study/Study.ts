@@ -78,7 +78,7 @@ export class Study {
   start(quiz: OpenQuiz): void {
     this.closeOpen();
     this.show(quiz, quiz.limitMs === null ? null : startTimer(quiz.startedAt, quiz.limitMs));
-    void this.save();
+    this.saveAfterDrawing();
   }
 
   answer(given: boolean, checkAtOnce: boolean): void {
@@ -92,7 +92,7 @@ export class Study {
   discard(): void {
     this.closeOpen();
     this.show(null, null);
-    void this.save();
+    this.saveAfterDrawing();
   }
 
   finish(): void {
@@ -105,7 +105,7 @@ export class Study {
     this.closeOpen();
     const finished = { attempt, timedOut: timer !== null && timeLeft(timer) === 0 };
     this.store.setState(({ revision }) => ({ open: null, timer: null, finished, revision: revision + 1 }));
-    void this.save();
+    this.saveAfterDrawing();
   }
 
   /** Moves the timer to the present, and finishes the quiz at zero. */
@@ -115,7 +115,7 @@ export class Study {
     if (timeLeft(timer) === 0) return this.finish();
     this.steadyAtLastTick = this.device.steadyNow();
     this.store.setState({ timer });
-    void this.save();
+    this.saveAfterDrawing();
   }
 
   /** Ends the reminder that the timer finished this attempt. */
@@ -147,6 +147,10 @@ export class Study {
     return this.inTurn(() => this.journal.foldIfLong());
   }
 
+  private saveAfterDrawing(): void {
+    setTimeout(() => void this.save());
+  }
+
   private async writeChanges(): Promise<void> {
     // Taken before the journal is saved, so a quiz's row never goes before its attempt is stored.
     const closed = [...this.closedIds];
@@ -169,7 +173,7 @@ export class Study {
     const timer = this.timerNow();
     if (timer && timeLeft(timer) === 0) return this.finish();
     this.store.setState({ open: change(open) });
-    void this.save();
+    this.saveAfterDrawing();
   }
 
   private timerNow(): Timer | null {
