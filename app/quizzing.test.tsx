@@ -80,7 +80,12 @@ test('a student joins, takes a simulation offline, clears the errors, and syncs 
 test('play appears when voices arrive late, reads the language shown, and stops with the question', async () => {
   // The first answer is empty and the second never comes.
   const answers = [Promise.resolve([]), new Promise<never>(() => undefined)];
-  phone.voices = () => answers.shift() ?? Promise.resolve([{ identifier: 'anna', language: 'de_DE' }]);
+  phone.voices = () =>
+    answers.shift() ??
+    Promise.resolve([
+      { identifier: 'heidi', language: 'de-CH' },
+      { identifier: 'anna', language: 'de_DE' },
+    ]);
   const german = world.bank.translation('de');
   launchApp();
   await signIn(await world.school.addStudent());

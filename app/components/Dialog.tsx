@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '../constants/theme';
 
 interface Props {
@@ -9,11 +9,23 @@ interface Props {
   children: ReactNode;
 }
 
+/** Events climb the React tree, not the screen's, so a swipe in a dialog would reach the page that opened it. */
+function keepInside(event: GestureResponderEvent): void {
+  event.stopPropagation();
+}
+
 /** A white card on a scrim. Render it only while it is open. */
 export function Dialog({ label, onClose, wide, children }: Props): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <View style={styles.scrim}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim} onTouchStart={keepInside} onTouchEnd={keepInside}>
         <View style={[styles.card, wide && styles.wide]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}

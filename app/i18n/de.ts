@@ -182,6 +182,7 @@ export const de: Dictionary = {
   'results.time': 'Zeit',
   'results.retry': 'Fehler wiederholen',
   'results.wrong': 'Falsche Antworten',
+  'results.sampleGone': 'Das waren Beispielfragen; jetzt gelten die Fragen des Ministeriums.',
   'results.missing': 'Dieser Versuch ist nicht auf diesem Gerät.',
   'attempts.title': 'Versuche',
   'attempts.none': 'Beendete Quizze erscheinen hier',

@@ -180,6 +180,7 @@ export const en = {
   'results.time': 'Time',
   'results.retry': 'Retry errors',
   'results.wrong': 'Wrong answers',
+  'results.sampleGone': 'These were sample questions, and the ministry’s have now taken their place.',
   'results.missing': 'This attempt is not on this device.',
   'attempts.title': 'Attempts',
   'attempts.none': 'Quizzes that you finish appear here',

@@ -184,6 +184,7 @@ export const fr: Dictionary = {
   'results.time': 'Temps',
   'results.retry': 'Refaire les erreurs',
   'results.wrong': 'Réponses fausses',
+  'results.sampleGone': 'C’étaient des questions d’exemple, désormais remplacées par celles du ministère.',
   'results.missing': 'Cet essai n’est pas sur cet appareil.',
   'attempts.title': 'Essais',
   'attempts.none': 'Les quiz terminés apparaissent ici',

@@ -182,6 +182,7 @@ export const it: Dictionary = {
   'results.time': 'Tempo',
   'results.retry': 'Riprova gli errori',
   'results.wrong': 'Risposte sbagliate',
+  'results.sampleGone': 'Erano domande di esempio, ora sostituite da quelle del ministero.',
   'results.missing': 'Questa prova non è su questo dispositivo.',
   'attempts.title': 'Prove',
   'attempts.none': 'Qui trovi i quiz che hai terminato',

@@ -7,6 +7,8 @@ import { useTranslation } from '../hooks/useTranslation';
 import type { RouteEntry, RouteParams } from './types';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+// From iOS 26 a swipe anywhere goes back, which would take the swipes of the runner and the slides.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.sheet } };
 
 interface Props {
@@ -25,7 +27,7 @@ export function RouteStack({ routes, tabNames = [] }: Props): ReactNode {
   }, [routes, tabNames]);
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={{ formatter: () => t('app.name') }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {routes.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} />
         ))}

@@ -79,7 +79,7 @@ export class Desk {
   }
 
   close(): void {
-    this.sync.stop();
+    void this.sync.stop();
     for (const stop of this.stops) stop();
   }
 
@@ -143,6 +143,7 @@ export class Desk {
   async deleteAccount(password: string): Promise<void> {
     await this.api.call('POST', '/me/delete', { password });
     this.close();
+    await this.sync.stop();
     this.study.discard();
     await this.study.save();
     await this.account.signOut();

@@ -5,6 +5,9 @@ import type { Passage } from '@quiz/core/bank/wording';
 /** Voices can arrive seconds late and a request for them may never return, so none is waited for. */
 const ASK_AFTER_MS = [0, 500, 1500, 3000, 6000, 12_000, 30_000];
 
+/** Where a language has voices of several regions. For Chinese, another region's may be another language. */
+const USUAL_ACCENTS = ['it-IT', 'fr-FR', 'de-DE', 'en-GB', 'es-ES', 'zh-CN'];
+
 interface SpeechState {
   /** By primary language subtag. */
   voices: ReadonlyMap<string, Speech.Voice>;
@@ -19,11 +22,16 @@ function isLocal(voice: Speech.Voice): boolean {
   return 'localService' in voice ? voice.localService === true : !voice.identifier.endsWith('-network');
 }
 
+function isUsualAccent({ language }: Speech.Voice): boolean {
+  return USUAL_ACCENTS.includes(language.replace('_', '-'));
+}
+
 function keepVoices(all: readonly Speech.Voice[]): void {
   const voices = new Map<string, Speech.Voice>();
   for (const voice of all.filter(isLocal)) {
     const [language = ''] = voice.language.toLowerCase().split(/[-_]/);
-    if (!voices.has(language)) voices.set(language, voice);
+    const best = voices.get(language);
+    if (!best || (isUsualAccent(voice) && !isUsualAccent(best))) voices.set(language, voice);
   }
   if (voices.size === 0) return;
   requests.forEach(clearTimeout);
@@ -55,5 +63,7 @@ export function speak(passage: Passage): void {
   };
   speechStore.setState({ speaking });
   const events = { onDone: ended, onStopped: ended, onError: ended };
-  Speech.speak(passage.text, { language: voice.language, voice: voice.identifier, ...events });
+  // In the app's own audio session, an iPhone on silent would say nothing.
+  const options = { language: voice.language, voice: voice.identifier, useApplicationAudioSession: false };
+  Speech.speak(passage.text, { ...options, ...events });
 }

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { OpenQuiz } from '@quiz/core/quiz/openQuiz';
 import { createSchool, type Credentials, type School } from '../../e2e/support/api';
@@ -47,8 +47,9 @@ export async function type(label: string, text: string) {
 export async function choose(label: string, value: string | number) {
   if (Platform.OS === 'ios') await press(label);
   const picker = screen.UNSAFE_getAllByType(Picker).findLast(({ props }) => props.prompt === label)!;
-  const position = picker.props.children.findIndex((item: any) => item.props.value === value);
-  await act(async () => picker.props.onValueChange(value, position));
+  const positionOf = () => picker.props.children.findIndex((item: any) => item.props.value === value);
+  await waitFor(() => expect(positionOf()).not.toBe(-1));
+  await act(async () => picker.props.onValueChange(value, positionOf()));
   if (Platform.OS === 'ios') await press('Done');
 }
 

@@ -1,5 +1,5 @@
 export const OFFICIAL_LANGUAGES = ['it', 'fr', 'de'] as const;
-export const AID_LANGUAGES = ['en', 'es', 'ro', 'sq', 'uk', 'ru', 'ar', 'zh', 'ur', 'bn'] as const;
+const AID_LANGUAGES = ['en', 'es', 'ro', 'sq', 'uk', 'ru', 'ar', 'zh', 'ur', 'bn'] as const;
 export const LANGUAGES = [...OFFICIAL_LANGUAGES, ...AID_LANGUAGES] as const;
 
 export type OfficialLanguage = (typeof OFFICIAL_LANGUAGES)[number];

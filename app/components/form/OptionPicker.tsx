@@ -8,14 +8,18 @@ interface Props<Value extends string | number> extends Pick<PickerProps, 'style'
 
 export function OptionPicker<Value extends string | number>({ select, ...picker }: Props<Value>): ReactNode {
   const { label, value, options, onChange, disabled } = select;
+  // A browser reports every value as text, and Android also reports a choice that has not changed.
+  const pick = (position: number): void => {
+    const picked = options[position];
+    if (picked && picked.value !== value) onChange(picked.value);
+  };
   return (
     <Picker
       aria-label={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={value}
-      // A browser reports every value as text, so the option is found by its position.
-      onValueChange={(_, position) => onChange(options[position]?.value ?? value)}
+      onValueChange={(_, position) => pick(position)}
       {...picker}
     >
       {options.map((option) => (

@@ -9,22 +9,26 @@ import { SelectFace, type SelectProps } from './SelectFace';
 
 /** On iOS the picker is a tall wheel, so it opens in a dialog. */
 export function Select<Value extends string | number>(props: SelectProps<Value>): ReactNode {
-  const { label, value, options, disabled } = props;
+  const { label, value, options, disabled, onChange } = props;
   const t = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
+  // The wheel reports every stop on its way, so only the last one is passed on.
+  const [wheel, setWheel] = useState<Value | null>(null);
+  const close = (): void => {
+    setWheel(null);
+    if (wheel !== null && wheel !== value) onChange(wheel);
+  };
   return (
     <SelectFace {...props}>
       <Tappable
         aria-label={label}
         aria-valuetext={options.find((option) => option.value === value)?.label}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={() => setWheel(value)}
         style={StyleSheet.absoluteFill}
       />
-      {open ? (
+      {wheel !== null ? (
         <Dialog label={label} onClose={close}>
-          <OptionPicker select={props} />
+          <OptionPicker select={{ ...props, value: wheel, onChange: setWheel }} />
           <Button label={t('common.done')} onPress={close} />
         </Dialog>
       ) : null}

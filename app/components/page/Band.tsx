@@ -25,7 +25,7 @@ export function Band({ title, back, right }: Props): ReactNode {
       <AppText kind="title" color="onColor" level={1} numberOfLines={2} centered fixedSize style={styles.title}>
         {title}
       </AppText>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, right ? styles.right : null]}>{right}</View>
     </View>
   );
 }
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
   },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
-  right: { alignItems: 'flex-end' },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touch },
+  right: { alignItems: 'flex-end', minWidth: 2 * sizes.touch },
   title: { flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFigure } from '../../hooks/useFigure';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { StoredImage } from './StoredImage';
 
 interface Props {
   imageKey: string;
@@ -19,18 +19,7 @@ export function Figure({ imageKey, style, thumbnail }: Props): ReactNode {
   const { uri, missing, onUndrawable } = useFigure(imageKey);
   return (
     <View style={[styles.frame, style]}>
-      {uri ? (
-        <Image
-          accessibilityLabel={t('question.figure')}
-          source={{ uri }}
-          recyclingKey={uri}
-          contentFit="contain"
-          cachePolicy="memory"
-          loading="eager"
-          onError={onUndrawable}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <StoredImage uri={uri} label={t('question.figure')} onError={onUndrawable} /> : null}
       {missing ? <Icon name="image-outline" color="supporting" /> : null}
       {missing && !thumbnail ? (
         <AppText kind="note" centered>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isSampleId } from '@quiz/core/bank/question';
 import { radii, space, tones } from '../../constants/theme';
 import { fills } from '../../constants/tokenStyles';
 import { useTranslation } from '../../hooks/useTranslation';
+import { describeQuestion } from '../../i18n/describeQuestion';
 import type { WordingState } from '../../hooks/useWording';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -20,7 +20,7 @@ interface Props {
 
 export function WrongQuestionCard({ question, wording, given, correct }: Props): ReactNode {
   const t = useTranslation();
-  const name = t(isSampleId(question.id) ? 'question.sampleNumber' : 'question.number', { id: question.id });
+  const name = describeQuestion(question.id, t);
   return (
     <Card role="group" aria-label={name}>
       <AppText kind="label">{name}</AppText>

@@ -1,15 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import type { Question } from '@quiz/core/bank/question';
+import { useMemo, type ReactNode } from 'react';
+import { isSampleId, type Question } from '@quiz/core/bank/question';
 import type { Attempt } from '@quiz/core/quiz/attempt';
 import { wrongAnswers, type MarkedAnswer } from '@quiz/core/quiz/grading';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import { WrongQuestionCard } from '../../components/question/WrongQuestionCard';
 import { Section } from '../../components/Section';
 import { tones } from '../../constants/theme';
 import { useEdition } from '../../context/DeskContext';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useSeen } from '../../hooks/useSeen';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWording } from '../../hooks/useWording';
@@ -20,14 +20,12 @@ import { ResultSummary } from './ResultSummary';
 export function ResultsScreen(): ReactNode {
   const t = useTranslation();
   const attempt = useAttempt(useRouteParams<'Results'>().attemptId);
-  const [shown, setShown] = useState(false);
-  useFocusEffect(useCallback(() => setShown(true), []));
   const solid = attempt && tones[describeOutcome(attempt.passed, attempt.errors, t).tone].solid;
   return (
     <Page title={t('results.title')} bandColor={!solid || solid === 'primary' ? 'band' : solid}>
       {attempt === null ? <EmptyState icon="clipboard-outline" message={t('results.missing')} /> : null}
       {attempt ? <ResultSummary attempt={attempt} /> : null}
-      {attempt?.errors && shown ? <WrongQuestions attempt={attempt} /> : null}
+      {attempt?.errors ? <WrongQuestions attempt={attempt} /> : null}
     </Page>
   );
 }
@@ -35,9 +33,10 @@ export function ResultsScreen(): ReactNode {
 /** These lie below the verdict, so they are drawn after it. */
 function WrongQuestions({ attempt }: { attempt: Attempt }): ReactNode {
   const t = useTranslation();
-  const { questions } = useEdition();
+  const { questions, manifest } = useEdition();
   const wrong = useMemo(() => wrongAnswers(attempt), [attempt]);
-  if (!useAfterPaint()) return null;
+  if (!useSeen()) return null;
+  if (!manifest.sample && attempt.questionIds.some(isSampleId)) return <Notice title={t('results.sampleGone')} />;
   return (
     <Section title={t('results.wrong')}>
       {wrong.map((answer) => {

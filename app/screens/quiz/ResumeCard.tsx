@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countBlanks } from '@quiz/core/quiz/openQuiz';
 import { formatDuration, timeLeft } from '@quiz/core/quiz/timer';
@@ -7,9 +7,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
 import { Card } from '../../components/Card';
-import { Confirmation } from '../../components/Confirmation';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { colors, sizes } from '../../constants/theme';
 import { useDesk } from '../../context/DeskContext';
+import { useAction } from '../../hooks/useAction';
 import { useStoreInView } from '../../hooks/useStoreInView';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -19,14 +20,10 @@ export function ResumeCard(): ReactNode {
   const { study } = useDesk();
   const open = useStoreInView(study.store, (state) => state.open);
   const timer = useStoreInView(study.store, (state) => state.timer);
-  const [discarding, setDiscarding] = useState(false);
+  const discarding = useAction(async () => study.discard());
   if (!open) return null;
   const size = open.questionIds.length;
   const answered = t('open.answered', { answered: size - countBlanks(open), size });
-  const discard = (): void => {
-    setDiscarding(false);
-    study.discard();
-  };
   return (
     <Card style={styles.card}>
       <View>
@@ -36,19 +33,15 @@ export function ResumeCard(): ReactNode {
         </AppText>
       </View>
       <ButtonPair>
-        <Button small look="quiet" label={t('open.discard')} onPress={() => setDiscarding(true)} />
+        <DestructiveButton
+          small
+          label={t('open.discard')}
+          question={t('open.discardTitle')}
+          consequence={t('open.discardMessage')}
+          action={discarding}
+        />
         <Button small label={t('open.resume')} onPress={() => navigation.navigate('Runner')} />
       </ButtonPair>
-      {discarding ? (
-        <Confirmation
-          tone="danger"
-          icon="trash-outline"
-          title={t('open.discardTitle')}
-          message={t('open.discardMessage')}
-          confirm={{ label: t('open.discard'), onPress: discard }}
-          onClose={() => setDiscarding(false)}
-        />
-      ) : null}
     </Card>
   );
 }

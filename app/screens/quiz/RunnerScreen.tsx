@@ -32,7 +32,6 @@ const Runner = memo(function Runner(): ReactNode {
   );
   return (
     <>
-      {' '}
       <PageFrame title={t(`mode.${useQuiz(({ mode }) => mode)}`)} bandRight={<TimerBadge />} footer={footer}>
         <PositionBar />
         <QuestionPane />

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isSampleId } from '@quiz/core/bank/question';
 import { chooseWording } from '@quiz/core/bank/wording';
 import type { ShownRow } from '@quiz/core/sheets/draft';
 import { AppText } from '../../components/AppText';
@@ -11,6 +10,7 @@ import { radii, space } from '../../constants/theme';
 import { useUser } from '../../context/DeskContext';
 import { useOfficialText } from '../../hooks/useOfficialText';
 import { useTranslation } from '../../hooks/useTranslation';
+import { describeQuestion } from '../../i18n/describeQuestion';
 
 interface Props {
   row: ShownRow;
@@ -25,7 +25,7 @@ export function WrongLine({ row: { questionId, given, question }, children }: Pr
   const copied = question?.texts;
   const fromBank = useOfficialText(copied ? undefined : question, language);
   const passage = copied ? chooseWording((each) => copied[each], language, 'it')?.shown : fromBank;
-  const name = t(isSampleId(questionId) ? 'question.sampleNumber' : 'question.number', { id: questionId });
+  const name = describeQuestion(questionId, t);
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.question}>

@@ -51,7 +51,7 @@ function Stream({ onRetry }: { onRetry: () => void }): ReactNode {
   if (!ticket) return <Spinner />;
   return (
     <>
-      <Player uri={api.source(ticket.path).uri} onRetry={onRetry} />
+      <Player uri={api.addressOf(ticket.path)} onRetry={onRetry} />
       <AppText>{t('video.about')}</AppText>
     </>
   );

@@ -14,8 +14,8 @@ export interface Api {
   /** The reply is JSON, or null for 204. */
   call<Reply>(method: Method, path: string, body?: unknown, options?: Options): Promise<Reply>;
   bytes(path: string, options?: Options): Promise<Uint8Array<ArrayBuffer>>;
-  /** For components that fetch a file themselves. */
-  source(path: string): { uri: string; headers: Record<string, string> };
+  /** For a player that fetches a file itself. */
+  addressOf(path: string): string;
 }
 
 export interface Credentials {
@@ -63,6 +63,6 @@ export function createApi(server: string, credentials?: Credentials): Api {
       });
       return new Uint8Array(data as ArrayBuffer);
     },
-    source: (path) => ({ uri: server + path, headers: authorization }),
+    addressOf: (path) => server + path,
   };
 }

@@ -35,9 +35,11 @@ export class Sync {
     return this.current;
   }
 
-  stop(): void {
+  /** Resolves once a call that is on its way has been taken in. */
+  async stop(): Promise<void> {
     this.stopped = true;
     clearTimeout(this.retry);
+    await this.current;
   }
 
   private async runUntilSettled(withRefused: boolean): Promise<void> {

@@ -26,7 +26,7 @@ const newPassword = string().required().min(PASSWORD_LENGTH.min).max(PASSWORD_LE
 const typedPassword = string().required().max(PASSWORD_LENGTH.max);
 
 export const displayNameRule = string().required().max(80).matches(VISIBLE_TEXT, '${path} must be one line of text');
-export const usernameRule = string()
+const usernameRule = string()
   .required()
   .matches(/^\s{0,20}[\p{L}\p{M}\p{N}._@-]{2,60}\s{0,20}$/u, '${path} must be 2 to 60 letters, digits or . _ @ -');
 

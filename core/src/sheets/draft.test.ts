@@ -16,6 +16,12 @@ test('the count and result follow the ticks, and a higher count stays until the 
   ).toEqual([2, 2, 3]);
 });
 
+test('swapping a row under a higher count does not turn a fail into a pass', () => {
+  const oneUnlisted = withErrors(tick(EMPTY, 'a', 'b', 'c'), 4);
+  expect(tick(oneUnlisted, 'd', 'a')).toMatchObject({ errors: 4, passed: false });
+  expect(tick(withErrors(tick(oneUnlisted, 'd', 'a'), 3), 'b')).toMatchObject({ errors: 2, passed: true });
+});
+
 test("a draft follows a flipped answer, except for a question of the sheet's own", () => {
   const flipped = new QuestionIndex(['a', 'b'].map((id) => question(id, { correct: false })));
   const original = { wrong: [{ ...question('a'), questionId: 'a', given: false }] };

@@ -4,10 +4,15 @@ import type { Texts } from '../languages';
 import { passesExam } from '../quiz/grading';
 import { isSameEntry, type Sheet, type SheetEntry, type WrongAnswer } from './sheet';
 
+interface DraftEntry extends SheetEntry {
+  /** A count that the teacher set above the rows. It outlasts the rows reaching it, so a swap of rows keeps the result. */
+  stated?: number;
+}
+
 /** A sheet that is being entered or corrected. */
 export interface SheetDraft {
   id: string;
-  entry: SheetEntry;
+  entry: DraftEntry;
   /** The sheet as it was when its correction began. */
   original?: Sheet;
   /** The student whose sheet was saved just before, by "Save and next student". */
@@ -30,15 +35,16 @@ export function entryOf({ id, studentId, category, date, passed, errors, wrong }
 }
 
 /** A new count proposes its result. */
-export function withErrors(entry: SheetEntry, errors: number): SheetEntry {
-  return errors === entry.errors ? entry : { ...entry, errors, passed: passesExam(errors) };
+export function withErrors(entry: DraftEntry, errors: number, stated?: number): DraftEntry {
+  return { ...entry, errors, stated, passed: errors === entry.errors ? entry.passed : passesExam(errors) };
 }
 
 /** Ticks or unticks. The count follows the rows, unless the teacher has set it higher. */
-export function toggleQuestion(entry: SheetEntry, { id, correct }: Pick<Question, 'id' | 'correct'>): SheetEntry {
+export function toggleQuestion(entry: DraftEntry, { id, correct }: Pick<Question, 'id' | 'correct'>): DraftEntry {
   const others = entry.wrong.filter(({ questionId }) => questionId !== id);
   const wrong = others.length < entry.wrong.length ? others : [...others, { questionId: id, given: !correct }];
-  return withErrors({ ...entry, wrong }, entry.errors > entry.wrong.length ? entry.errors : wrong.length);
+  const stated = entry.errors > entry.wrong.length ? entry.errors : entry.stated;
+  return withErrors({ ...entry, wrong }, Math.max(stated ?? 0, wrong.length), stated);
 }
 
 export function withAnswer(entry: SheetEntry, answer: WrongAnswer): SheetEntry {

@@ -1,3 +1,4 @@
+import { inChunksOf } from '@quiz/core/collections';
 import { readFile } from 'node:fs/promises';
 import { PassThrough, type Transform } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -7,7 +8,6 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { Failure, notFound } from '../http/failure';
 import { mediaPath } from '../media/files';
-import { inBatches } from './inBatches';
 import { formatBytes, MAX_LANGUAGE_BYTES } from './limits';
 import { findManifest, findPackKeys, findPartSizes, readParts } from './store';
 
@@ -92,7 +92,7 @@ export class Downloads {
       const imageKeys = await findPackKeys(this.context.db, hash);
       if (!imageKeys) throw notFound('pack');
       const figures: Buffer[] = [];
-      for (const keys of inBatches(imageKeys, FIGURES_READ_AT_ONCE)) {
+      for (const keys of inChunksOf(FIGURES_READ_AT_ONCE, imageKeys)) {
         figures.push(...(await Promise.all(keys.map((key) => readFile(mediaPath(this.context.settings, key))))));
       }
       return Buffer.concat(figures);

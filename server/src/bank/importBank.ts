@@ -1,3 +1,4 @@
+import { inChunksOf } from '@quiz/core/collections';
 import type { Context } from '../context';
 import { hasMedia, saveMedia } from '../media/files';
 import { catalogOf } from './catalog';
@@ -5,7 +6,6 @@ import { buildEdition } from './edition/buildEdition';
 import { withRetired } from './edition/retire';
 import { loadFiles, type FolderFiles } from './folder/files';
 import { readFolder, type BankFolder } from './folder/readFolder';
-import { inBatches } from './inBatches';
 import { BankError } from './problems';
 import { summarize, type ImportReport } from './report';
 import { SAMPLE_BANK_DIR } from './sampleBank';
@@ -55,7 +55,7 @@ async function publish(
   const edition = buildEdition(content);
 
   const newFigures = [...folder.figures].filter(([key]) => !hasMedia(context.settings, key));
-  for (const batch of inBatches(newFigures, FIGURES_SAVED_AT_ONCE)) {
+  for (const batch of inChunksOf(FIGURES_SAVED_AT_ONCE, newFigures)) {
     await Promise.all(batch.map(([key, bytes]) => saveMedia(context.settings, key, bytes)));
   }
   await saveParts(context.db, edition);

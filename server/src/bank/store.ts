@@ -1,8 +1,8 @@
 import type { BankManifest } from '@quiz/core/bank/manifest';
+import { inChunksOf } from '@quiz/core/collections';
 import { lockName } from '../database/lock';
 import type { Database } from '../database/tables';
 import type { BuiltEdition } from './edition/buildEdition';
-import { inBatches } from './inBatches';
 import type { CurrentBank } from './tables';
 
 /** Small enough that a running server's own queries get their turn in between. */
@@ -35,7 +35,7 @@ export async function findPartSizes(db: Database, hashes: readonly string[]): Pr
 
 /** Yields each part's JSON text in the order asked for, holding only a few at a time. */
 export async function* readParts(db: Database, hashes: readonly string[]): AsyncGenerator<string> {
-  for (const batch of inBatches(hashes, PARTS_PER_QUERY)) {
+  for (const batch of inChunksOf(PARTS_PER_QUERY, hashes)) {
     const rows = await db.selectFrom('bankParts').select(['hash', 'json']).where('hash', 'in', batch).execute();
     for (const hash of batch) {
       const part = rows.find((row) => row.hash === hash);
@@ -57,7 +57,7 @@ export async function isFigure(db: Database, imageKey: string): Promise<boolean>
 
 /** Nothing refers to these rows until `switchEdition`, so an interruption leaves the bank as it was. */
 export async function saveParts(db: Database, { manifest, parts }: BuiltEdition): Promise<void> {
-  for (const batch of inBatches([...parts], PARTS_PER_QUERY)) {
+  for (const batch of inChunksOf(PARTS_PER_QUERY, [...parts])) {
     await db
       .insertInto('bankParts')
       .values(batch.map(([hash, json]) => ({ hash, json, bytes: Buffer.byteLength(json) })))

@@ -29,7 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 /** The last migration that the database has had. Refuses data that a newer release has written. */
-export async function schemaVersion(db: Database): Promise<string | undefined> {
+async function schemaVersion(db: Database): Promise<string | undefined> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return undefined;
   const { rows } = await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AfterPaint } from '../../../components/AfterPaint';
 import { sizes, space } from '../../../constants/theme';
+import { useSeen } from '../../../hooks/useSeen';
 import { NumberSquare } from './NumberSquare';
 import { useQuiz, useQuizView } from './quizView';
 
@@ -11,13 +11,7 @@ const SQUARES_BEFORE_CURRENT = 2;
 
 /** Drawn just after the question, which is what the student is waiting for. */
 export const NumberStrip = memo(function NumberStrip(): ReactNode {
-  return (
-    <View style={styles.strip}>
-      <AfterPaint>
-        <Squares />
-      </AfterPaint>
-    </View>
-  );
+  return <View style={styles.strip}>{useSeen() ? <Squares /> : null}</View>;
 });
 
 function Squares(): ReactNode {

@@ -23,7 +23,7 @@ export function TimerBadge(): ReactNode {
   return (
     <View accessible role="timer" aria-label={`${label} ${time}`} style={[styles.badge, urgent && styles.urgent]}>
       <Icon name={urgent ? 'warning-outline' : 'timer-outline'} color={color} size={sizes.smallIcon} />
-      <AppText kind="strong" color={color} style={styles.digits}>
+      <AppText kind="strong" color={color} fixedSize style={styles.digits}>
         {time}
       </AppText>
     </View>

@@ -7,6 +7,7 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { space } from '../../../constants/theme';
 import type { SheetForm } from '../../../hooks/useSheetForm';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { focusIn } from './focusIn';
 import { StudentSelect } from './StudentSelect';
@@ -22,6 +23,7 @@ interface Props {
 export function ExamFields({ form, fixedStudent, wide }: Props): ReactNode {
   const t = useTranslation();
   const { entry, students, today, change, isFaulty } = form;
+  const half = useScreenSize().largeText ? styles.whole : styles.field;
   const fields = useRef<View>(null);
   const [beginsHere] = useState(wide && !entry.studentId);
   useEffect(() => (beginsHere ? focusIn(fields.current, 'select') : undefined), [beginsHere]);
@@ -44,10 +46,10 @@ export function ExamFields({ form, fixedStudent, wide }: Props): ReactNode {
           />
         )}
       </View>
-      <View style={styles.field}>
+      <View style={half}>
         <CategorySelect value={entry.category} onChange={(category) => change((now) => ({ ...now, category }))} />
       </View>
-      <View style={styles.field}>
+      <View style={half}>
         <DateTimeField
           mode="date"
           label={t('form.date')}

@@ -104,7 +104,7 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
           icon="warning-outline"
           title={t(`preview.${doubt.about}Title`)}
           message={t(`preview.${doubt.about}Message`, {
-            name: newer?.authorName ?? name,
+            name: doubt.about === 'replace' && newer ? newer.authorName : name,
             errors: t('common.errors', { count: entry.errors }),
           })}
           confirm={{
