@@ -30,7 +30,7 @@ export function DestructiveButton({ question, consequence, action, ...button }: 
             busy: action.busy,
             onPress: () => void action.run().then((ok) => ok && close()),
           }}
-          other={{ label: t('booking.keep'), onPress: close }}
+          other={{ label: t('common.keep'), onPress: close }}
           onClose={close}
         >
           <FailureNotice failure={action.failure} />

@@ -35,7 +35,7 @@ export function LessonConfirmation(props: LessonStep & { booker: Booker; onClose
       title={t('driving.cancelTitle')}
       message={t('driving.cancelMessage', { when })}
       confirm={{ label: t('driving.cancel'), onPress }}
-      other={{ label: t('booking.keep'), onPress: onClose }}
+      other={{ label: t('common.keep'), onPress: onClose }}
       onClose={onClose}
     />
   );

@@ -1,0 +1,60 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { expect, test, vi } from 'vitest';
+import { timeLeft } from '@quiz/core/quiz/timer';
+import { version } from '../../package.json';
+import { withWorld } from '../testing/headlessApp';
+import { MemoryDevice } from '../testing/memoryDevice';
+import { draftsOf } from './sheets/SheetDrafts';
+
+const FOLDER = new URL('../testing/releases/', import.meta.url);
+const [A, B, C] = ['sample-001', 'sample-002', 'sample-004'];
+const ENTRY = { id: 'd', studentId: 's', category: 'B', date: '2027-01-04', passed: true, errors: 1 };
+const DRAFT = { id: 'd', entry: { ...ENTRY, wrong: [{ questionId: A, given: null }] } } as any;
+const world = withWorld();
+
+async function storeThisRelease() {
+  const app = await world.signedIn();
+  await app.take(app.edition.questions.current([A, B]), () => true);
+  await app.desk.sync.run();
+  await app.take(app.edition.questions.current([B, C]), (position) => position === 1);
+  app.desk.choices.change({ language: 'sq', simulationMinutes: 20 });
+  app.shell.preferences.change({ interfaceLanguage: 'fr' });
+  app.answer(app.edition.questions.current([A, B, C]), undefined, 'simulation');
+  draftsOf(app.desk).begin(DRAFT);
+  await app.desk.copies.fetch('/me');
+  await vi.waitFor(async () => expect(await app.desk.copies.read('/me')).not.toBeNull());
+  await app.study.save();
+  const { rows, secret } = app.device;
+  writeFileSync(new URL(`${version}.json.gz`, FOLDER), gzipSync(JSON.stringify({ rows: [...rows], secret })));
+}
+
+test('what each release stored on a device opens whole, with no connection', async () => {
+  if (process.env.STORE_RELEASE) await storeThisRelease();
+  world.server.faults.inject('hang', '', Infinity);
+  const files = readdirSync(FOLDER);
+  expect(files).toContain(`${version}.json.gz`);
+  for (const file of files) {
+    const { rows, secret } = JSON.parse(gunzipSync(readFileSync(new URL(file, FOLDER))).toString());
+    const device = Object.assign(new MemoryDevice(), { secret, rows: new Map(rows) });
+    device.wait(62_000);
+    const app = await world.newApp(device);
+
+    expect(app.attempts).toMatchObject([
+      { wrongIds: [A, B], synced: true },
+      { wrongIds: [C], synced: false },
+    ]);
+    expect(await app.study.journal.readAttempts(app.attempts.map(({ id }) => id))).toMatchObject([
+      { errors: 2 },
+      { errors: 1 },
+    ]);
+    expect(app.errorsCard).toEqual([C, A]);
+    expect([Object.keys(app.state.open!.answers), timeLeft(app.state.timer!)]).toEqual([[A, B, C], 19 * 60_000]);
+    expect(app.desk.choices.store.getState().language).toBe('sq');
+    expect(app.shell.preferences.store.getState().interfaceLanguage).toBe('fr');
+    expect(await app.desk.copies.read('/me')).toEqual(app.desk.user.getState());
+    await vi.waitFor(() => expect(draftsOf(app.desk).all).toEqual([DRAFT]));
+    await app.edition.loadTexts(app.questions, ['sq']);
+    expect(app.questions.filter((question) => !app.edition.textOf(question, 'sq'))).toEqual([]);
+  }
+});
