@@ -6,6 +6,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { SAMPLE_BANK_DIR } from '../scripts/lib/paths';
 import { device } from './services/device/device';
 import { forgetUploads } from './services/uploads/forgetUploads';
 import { files } from './testing/fakes/fileSystem';
@@ -30,7 +31,7 @@ jest.mock('expo-file-system', () => {
   return { ...inMemory, File };
 });
 
-const world = withServer();
+const world = withServer(SAMPLE_BANK_DIR);
 const uploadsOnPhone = () => [...files.keys()].filter((uri) => uri.endsWith('-upload.webp'));
 
 function willPick(asset: string) {

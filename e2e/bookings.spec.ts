@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { DrivingSlot, TheorySession } from '@quiz/core/bookings/records';
 import { button, field, openTab, shown, signIn, tile } from './pages/entry';
-import { readRows } from './pages/deviceRows';
+import { readCopy } from './pages/deviceRows';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline } from './support/browser';
 import { expect, test } from './support/fixtures';
@@ -80,9 +80,9 @@ test('a student holds two lessons at most, and reads them offline', async ({ pag
   await expect(bookButtons(page).last()).toBeEnabled();
   await expect(bookButtons(page)).toHaveCount(2);
 
-  const storedSlots = async (list: string): Promise<number> =>
-    String(await readRows(page, `/slots/${list}`)).split('teacherId').length - 1;
-  await expect.poll(() => Promise.all(['upcoming', 'open'].map(storedSlots))).toEqual([1, 2]);
+  for (const path of ['/slots/upcoming', '/slots/open']) {
+    await expect.poll(() => readCopy(page, path)).toEqual(await student.api.get(path));
+  }
   await goOffline(page);
   await page.reload();
   await expect(shown(page, 'offline')).toBeVisible();

@@ -20,6 +20,13 @@ export function readRows(page: Page, part: string): Promise<[key: string, value:
   );
 }
 
+/** The reply to a read as the app would show it offline, or null. */
+export async function readCopy(page: Page, path: string): Promise<unknown> {
+  const rows = new Map(await readRows(page, `/copy${path}`));
+  const pieceKeys: string[] = JSON.parse([...rows].find(([key]) => !key.includes('#'))?.[1] ?? '[]');
+  return JSON.parse(pieceKeys.map((key) => rows.get(key)).join('') || 'null');
+}
+
 /** Deletes rows behind the app's back, as a browser short of space may. */
 export async function evictRows(page: Page, part: string): Promise<void> {
   await page.evaluate(

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { send, sendJson } from './testing/http';
-import { runCli, SOURCE_CLI, startProcess } from './testing/process';
+import { runCli, BUILT_CLI, startProcess } from './testing/process';
 import { startTestServer } from './testing/server';
 import { createTestStore } from './testing/store';
 
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 async function serve(environment = {}) {
-  const server = await startProcess({ ...store.environment, ...environment }, [...SOURCE_CLI, 'serve']);
+  const server = await startProcess({ ...store.environment, ...environment }, [...BUILT_CLI, 'serve']);
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }

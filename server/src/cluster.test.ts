@@ -4,7 +4,7 @@ import { openDatabase } from './database/open';
 import { attemptOn } from './testing/attempts';
 import { send, sendJson } from './testing/http';
 import { TEST_PASSWORD } from './testing/people';
-import { SOURCE_CLI, startProcess } from './testing/process';
+import { BUILT_CLI, startProcess } from './testing/process';
 import { startTestServer } from './testing/server';
 import { createTestStore } from './testing/store';
 
@@ -14,7 +14,7 @@ beforeAll(async () => {
   store = await createTestStore();
   // SQLite cannot switch one new file to its write-ahead log from two processes at once.
   await (await openDatabase(store.settings)).destroy();
-  processes = await Promise.all([1, 2].map(() => startProcess(store.environment, [...SOURCE_CLI, 'serve'])));
+  processes = await Promise.all([1, 2].map(() => startProcess(store.environment, [...BUILT_CLI, 'serve'])));
   observer = await startTestServer({ store });
   school = await observer.addSchool();
 });

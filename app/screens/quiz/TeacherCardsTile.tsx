@@ -21,7 +21,7 @@ function CardsTile({ count }: { count?: number }): ReactNode {
 }
 
 function CountedTile(): ReactNode {
-  return <CardsTile count={useServerData<unknown[]>('/cards').data?.length} />;
+  return <CardsTile count={useServerData<TeacherCard[]>('/cards').data?.length} />;
 }
 
 /** The count comes from the server or its last copy, and Home does not wait for the code that reads those. */

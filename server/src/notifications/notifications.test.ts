@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { SOURCE_CLI, startProcess } from '../testing/process';
+import { BUILT_CLI, startProcess } from '../testing/process';
 import { startTestServer } from '../testing/server';
 import { createTestStore } from '../testing/store';
 import { addSession, addSlot, HOUR_MS, hoursAhead, inboxOf } from '../testing/timetable';
@@ -61,9 +61,7 @@ test('two server processes on one database send each reminder once', async () =>
   const students = await addClass(10);
   const processes = [];
   const serve = () =>
-    Promise.all(
-      [1, 2].map(async () => processes.push(await startProcess(store.environment, [...SOURCE_CLI, 'serve']))),
-    );
+    Promise.all([1, 2].map(async () => processes.push(await startProcess(store.environment, [...BUILT_CLI, 'serve']))));
   // On PostgreSQL the lessons are held until both jobs wait, so they meet however far apart the processes start.
   async function serveWhileHeld(db) {
     await db.updateTable('slots').set({ reminded: 0 }).execute();

@@ -8,7 +8,7 @@ import { DAY_MS } from '../durations';
 import { attemptOn } from './attempts';
 import { sendJson } from './http';
 import { addSchool, type Person } from './people';
-import { SOURCE_CLI, startProcess } from './process';
+import { BUILT_CLI, startProcess } from './process';
 import { createTestStore, type TestStore } from './store';
 
 const STUDENTS = 8;
@@ -78,7 +78,7 @@ async function prepare({ settings }: TestStore): Promise<{ teacher: Person; edit
 /** Kills the server with SIGKILL in the middle of syncs and sheet saves, again and again, and then reads all back. */
 export async function killRounds(rounds: number): Promise<KillReport> {
   const store = await createTestStore();
-  const serve = () => startProcess(store.environment, [...SOURCE_CLI, 'serve']);
+  const serve = () => startProcess(store.environment, [...BUILT_CLI, 'serve']);
   const report: KillReport = { acknowledged: 0, lost: [], torn: [] };
   try {
     const { teacher, edition, writers } = await prepare(store);

@@ -4,8 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 type Environment = Record<string, string>;
 
-/** Node's arguments for the command line, from its source and from its bundle. */
-export const SOURCE_CLI = ['--import=tsx', fileURLToPath(new URL('../cli.ts', import.meta.url))];
+/** Node's arguments for the command line as it ships, which `npm test` builds first. */
 export const BUILT_CLI = [fileURLToPath(new URL('../../dist/cli.js', import.meta.url))];
 
 export interface ServerProcess {
@@ -19,7 +18,7 @@ export interface ServerProcess {
 
 export function runCli(environment: Environment, ...args: string[]): SpawnSyncReturns<string> {
   const env = { ...process.env, ...environment };
-  return spawnSync(process.execPath, [...SOURCE_CLI, ...args], { env, encoding: 'utf8', timeout: 50_000 });
+  return spawnSync(process.execPath, [...BUILT_CLI, ...args], { env, encoding: 'utf8', timeout: 50_000 });
 }
 
 /** Resolves once the program has printed its address. */
