@@ -31,7 +31,7 @@ export class ServerCopies {
     await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
     const text = JSON.stringify(data);
     if (this.written.get(path) === text) return;
-    await writeLarge(this.device, this.prefix + path, data);
+    await writeLarge(this.device, this.prefix + path, text);
     this.written.set(path, text);
   }
 }

@@ -5,7 +5,7 @@ import { readLarge, writeLarge } from './largeValue';
 test.each(['中', '🚗', 'a🚗'])('a long text of %s is cut into small rows that survive UTF-8', async (unit) => {
   const device = new MemoryDevice();
   const value = unit.repeat(400_000);
-  await writeLarge(device.ports(), 'copy', value);
+  await writeLarge(device.ports(), 'copy', JSON.stringify(value));
   for (const [key, row] of device.rows) {
     expect(Buffer.byteLength(row)).toBeLessThan(500_000);
     device.rows.set(key, Buffer.from(row).toString());
@@ -18,9 +18,9 @@ test('a kill at any write leaves the old value or the new', async () => {
   const outcomes = [];
   for (let writes = 0; writes < 5; writes++) {
     const device = new MemoryDevice();
-    await writeLarge(device.ports(), 'copy', old);
+    await writeLarge(device.ports(), 'copy', JSON.stringify(old));
     device.writesLeft = writes;
-    await writeLarge(device.ports(), 'copy', fresh).catch(() => undefined);
+    await writeLarge(device.ports(), 'copy', JSON.stringify(fresh)).catch(() => undefined);
     outcomes.push([old, fresh].indexOf((await readLarge(device.ports(), 'copy'))!));
   }
   expect(outcomes).toEqual([0, 0, 0, 1, 1]);

@@ -20,11 +20,11 @@ export async function readLarge<Value>({ rows }: Device, key: string): Promise<V
   return pieces.includes(null) ? null : parseRow<Value>(pieces.join(''));
 }
 
-/** Stores a value of any size. It goes live by one last write, so a kill leaves the old value whole. */
-export async function writeLarge(device: Device, key: string, value: unknown): Promise<void> {
+/** Stores JSON of any size. It goes live by one last write, so a kill leaves the old value whole. */
+export async function writeLarge(device: Device, key: string, json: string): Promise<void> {
   const { rows } = device;
   const generation = device.newId();
-  const pieces = cut(JSON.stringify(value)).map((piece, n): Row => [`${key}#${generation}/${n}`, piece]);
+  const pieces = cut(json).map((piece, n): Row => [`${key}#${generation}/${n}`, piece]);
   const replaced = (await readJson<string[]>(rows, key)) ?? [];
   await rows.write(pieces);
   await writeJson(
