@@ -159,11 +159,14 @@ test.describe('on the sample bank', () => {
     await button(page, 'Correct').click();
     await tickNumbers(page, missed.slice(1));
     await button(page, 'Check: pass, 2 errors').click();
-    await expect(button(page, 'Save')).toBeVisible();
-    await page.waitForLoadState('networkidle');
 
+    // The colleague saves while this teacher's request is on its way, so only the server can tell of it.
     const theirs = { studentId: student.user.id, date: '2025-05-05', passed: false, errors: 7, wrong: [], version: 1 };
-    await colleague.api.send('PUT', `/sheets/${id}`, theirs);
+    let overtaken: Promise<unknown> | undefined;
+    await page.route(`${server.url}/sheets/${id}`, async (route) => {
+      if (route.request().method() === 'PUT') await (overtaken ??= colleague.api.send('PUT', `/sheets/${id}`, theirs));
+      await route.continue();
+    });
     await button(page, 'Save').click();
     await expect(shown(page, 'Paola Neri has changed this sheet meanwhile')).toBeVisible();
     expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ errors: 7 }]);
