@@ -4,14 +4,11 @@ import { lastSimulationsOf } from '../attempts/summary';
 import type { Context } from '../context';
 import { allow, callerOf } from '../http/guards';
 import { limitOf } from '../http/listLimit';
+import type { RecordPath } from '../http/recordPath';
 import { issueResetCode } from './credentials';
 import { removeStudent } from './removal';
 import { readSchool, replaceInviteCode } from './schools';
 import { readStudent, selectUsers, toUser } from './users';
-
-interface StudentPath {
-  Params: { id: string };
-}
 
 const byName = new Intl.Collator('it').compare;
 
@@ -37,12 +34,12 @@ export function schoolRoutes(app: FastifyInstance, context: Context): void {
     return listed.map((student) => ({ ...toUser(student), lastSimulations: simulations.get(student.id) ?? [] }));
   });
 
-  app.post<StudentPath>('/students/:id/reset-code', allow('teacher'), async (request) => {
+  app.post<RecordPath>('/students/:id/reset-code', allow('teacher'), async (request) => {
     const { id } = await readStudent(db, callerOf(request).schoolId, request.params.id);
     return issueResetCode(context, id);
   });
 
-  app.delete<StudentPath>('/students/:id', allow('teacher'), async (request, reply) => {
+  app.delete<RecordPath>('/students/:id', allow('teacher'), async (request, reply) => {
     const { id } = await readStudent(db, callerOf(request).schoolId, request.params.id);
     await removeStudent(context, id);
     return reply.status(204).send();

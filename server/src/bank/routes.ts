@@ -27,7 +27,7 @@ async function sendJson(
   const encoding = chooseEncoding(request.headers['accept-encoding']);
   const body = await makeBody(encoding);
   if (encoding !== 'identity') void reply.header('content-encoding', encoding);
-  return reply.type('application/json; charset=utf-8').header('cache-control', 'no-store').send(body);
+  return reply.type('application/json; charset=utf-8').send(body);
 }
 
 export function bankRoutes(app: FastifyInstance, context: Context): void {
@@ -37,7 +37,7 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
   app.get<{ Querystring: { bankVersion?: unknown } }>('/bank', allow('signedIn'), async (request, reply) => {
     const bankVersion = await findCurrentVersion(context.db);
     if (!bankVersion) throw noBank();
-    if (request.query.bankVersion === bankVersion) return reply.status(204).header('cache-control', 'no-store').send();
+    if (request.query.bankVersion === bankVersion) return reply.status(204).send();
     return sendJson(request, reply, (encoding) => downloads.manifest(bankVersion, encoding));
   });
 

@@ -5,10 +5,6 @@ import type { Database } from '../database/tables';
 import { callerOf } from '../http/guards';
 import { changeTimetable, type Timetable } from './timetable';
 
-export interface RecordPath {
-  Params: { id: string };
-}
-
 type Change = (timetable: Timetable, id: string, caller: User) => Promise<void>;
 
 /** For routes that change a session or slot, and answer with the record as the change left it. */

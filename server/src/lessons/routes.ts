@@ -3,12 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { allow, callerOf } from '../http/guards';
 import { limitOf } from '../http/listLimit';
+import type { RecordPath } from '../http/recordPath';
 import { validate } from '../http/validate';
 import { listLessons, readLesson, removeLesson, saveLesson } from './store';
-
-interface LessonPath {
-  Params: { id: string };
-}
 
 export function lessonRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
@@ -17,7 +14,7 @@ export function lessonRoutes(app: FastifyInstance, context: Context): void {
     listLessons(db, callerOf(request).schoolId, limitOf(request)),
   );
 
-  app.get<LessonPath>('/lessons/:id', allow('signedIn'), async (request) =>
+  app.get<RecordPath>('/lessons/:id', allow('signedIn'), async (request) =>
     readLesson(db, callerOf(request).schoolId, request.params.id),
   );
 
@@ -26,7 +23,7 @@ export function lessonRoutes(app: FastifyInstance, context: Context): void {
     return readLesson(db, schoolId, await saveLesson(context, schoolId, validate(lessonSchema, request.body)));
   });
 
-  app.delete<LessonPath>('/lessons/:id', allow('teacher'), async (request, reply) => {
+  app.delete<RecordPath>('/lessons/:id', allow('teacher'), async (request, reply) => {
     await removeLesson(context, callerOf(request).schoolId, request.params.id);
     return reply.status(204).send();
   });

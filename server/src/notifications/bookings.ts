@@ -2,6 +2,9 @@ import type { Booking } from '@quiz/core/notifications/notices';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/tables';
 
+/** The app schedules a reminder for each, and iOS keeps 64. */
+const MOST_BOOKINGS = 60;
+
 interface BookingRow {
   kind: Booking['kind'];
   id: string;
@@ -31,4 +34,15 @@ export function selectUpcomingBookings(db: Database, now: number): BookingSelect
 
 export function toBooking({ kind, id, startsAt }: Pick<BookingRow, 'kind' | 'id' | 'startsAt'>): Booking {
   return { kind, id, startsAt: new Date(startsAt).toISOString() };
+}
+
+/** The student's upcoming bookings, soonest first. */
+export async function listBookings(db: Database, studentId: string, now: number): Promise<Booking[]> {
+  const rows = await selectUpcomingBookings(db, now)
+    .where('studentId', '=', studentId)
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(MOST_BOOKINGS)
+    .execute();
+  return rows.map(toBooking);
 }

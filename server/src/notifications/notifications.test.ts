@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { HOUR_MS } from '../durations';
 import { BUILT_CLI, startProcess } from '../testing/process';
 import { startTestServer } from '../testing/server';
 import { createTestStore } from '../testing/store';
-import { addSession, addSlot, HOUR_MS, hoursAhead, inboxOf } from '../testing/timetable';
+import { addSession, addSlot, hoursAhead, inboxOf } from '../testing/timetable';
 
 const BOOKED = ['session booked', 'slot booked'];
 const REMINDED = ['session booked', 'session reminder', 'slot booked', 'slot reminder'];

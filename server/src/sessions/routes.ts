@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { sessionSchema } from '@quiz/core/bookings/schemas';
 import type { FastifyInstance } from 'fastify';
-import { changeAndRead, type RecordPath } from '../bookings/requests';
+import { changeAndRead } from '../bookings/requests';
 import { changeTimetable } from '../bookings/timetable';
 import type { Context } from '../context';
 import { allow, callerOf } from '../http/guards';
 import { limitOf } from '../http/listLimit';
+import type { RecordPath } from '../http/recordPath';
 import { validate } from '../http/validate';
 import { bookSeat, cancelSeat, createSession, editSession, removeSession } from './changes';
 import { listSessions, readSession, SESSION_LISTS } from './read';

@@ -5,13 +5,10 @@ import type { Context } from '../context';
 import { notFound } from '../http/failure';
 import { allow, callerOf } from '../http/guards';
 import { limitOf } from '../http/listLimit';
+import type { RecordPath } from '../http/recordPath';
 import { validate } from '../http/validate';
 import { listSheets, listSummaries, readVersions } from './read';
 import { correctSheet, recordSheet, withdrawSheet } from './write';
-
-interface SheetPath {
-  Params: { id: string };
-}
 
 /** Many times a full sheet, and too little for a list of rows that would be slow to check. */
 const SHEET_BODY = { ...allow('teacher'), bodyLimit: 16_384 };
@@ -26,7 +23,7 @@ export function sheetRoutes(app: FastifyInstance, context: Context): void {
 
   app.get('/sheets/summaries', allow('teacher'), (request) => listSummaries(db, callerOf(request), limitOf(request)));
 
-  app.get<SheetPath>('/sheets/:id/versions', allow('teacher'), async (request) => {
+  app.get<RecordPath>('/sheets/:id/versions', allow('teacher'), async (request) => {
     const versions = await readVersions(db, callerOf(request), request.params.id);
     if (versions.length === 0) throw notFound('sheet');
     return versions;
@@ -36,12 +33,12 @@ export function sheetRoutes(app: FastifyInstance, context: Context): void {
     recordSheet(context, callerOf(request), validate(newSheetSchema, request.body, atSchool(request))),
   );
 
-  app.put<SheetPath>('/sheets/:id', SHEET_BODY, (request) => {
+  app.put<RecordPath>('/sheets/:id', SHEET_BODY, (request) => {
     const correction = validate(correctionSchema, request.body, atSchool(request));
     return correctSheet(context, callerOf(request), request.params.id, correction);
   });
 
-  app.post<SheetPath>('/sheets/:id/withdraw', allow('teacher'), (request) =>
+  app.post<RecordPath>('/sheets/:id/withdraw', allow('teacher'), (request) =>
     withdrawSheet(context, callerOf(request), request.params.id, validate(withdrawalSchema, request.body).version),
   );
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { HOUR_MS } from '../durations';
 import { startTestServer } from '../testing/server';
-import { addSession, addSlot, countOutcomes, HOUR_MS, hoursAhead, inboxOf, outcome } from '../testing/timetable';
+import { addSession, addSlot, countOutcomes, hoursAhead, inboxOf, outcome } from '../testing/timetable';
 
 let server, school, teacher, anna, luca;
 

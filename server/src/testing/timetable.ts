@@ -1,9 +1,8 @@
 import type { DrivingSlot, TheorySession } from '@quiz/core/bookings/records';
 import type { LightMyRequestResponse } from 'fastify';
+import { HOUR_MS } from '../durations';
 import type { Person } from './people';
 import type { TestServer } from './server';
-
-export const HOUR_MS = 3_600_000;
 
 export function hoursAhead(server: TestServer, hours: number): { startsAt: string; durationMin: number } {
   return { startsAt: new Date(server.context.now() + hours * HOUR_MS).toISOString(), durationMin: 60 };

@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { digest } from '../accounts/secrets';
-import { DAY_MS } from '../durations';
+import { HOUR_MS } from '../durations';
 import type { StoredVideo } from './store';
 
-export const TICKET_LIFETIME_MS = DAY_MS / 2;
+export const TICKET_LIFETIME_MS = 12 * HOUR_MS;
 
 function ticketUntil({ ticketSecret }: StoredVideo, expiresAt: number): string {
   return `${expiresAt}.${createHmac('sha256', ticketSecret).update(String(expiresAt)).digest('base64url')}`;
