@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import type { Context } from '../context';
 import { isMediaKey, mediaPath } from '../media/files';
+import { renameDurably } from '../media/renameDurably';
 import type { Settings } from '../settings';
 import { MEDIA_TABLE, tablesInOrder, withNewArchive, type Archive } from './archive';
 import { copyTables, holdsData, type Report } from './rows';
@@ -50,7 +51,7 @@ export async function backUp(context: Context, file: string, replace: boolean, r
   await writeFile(draft, '', { mode: 0o600 });
   try {
     await withNewArchive(draft, (archive) => fill(context, archive, report));
-    await rename(draft, file);
+    await renameDurably(draft, file);
   } finally {
     await rm(draft, { force: true });
   }

@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
-import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Context } from '../context';
 import { isMediaKey, mediaPath } from '../media/files';
+import { renameDurably } from '../media/renameDurably';
 import type { Settings } from '../settings';
 import { MEDIA_TABLE, tablesInOrder, withArchive, type Archive } from './archive';
 import { copyTables, holdsData, untyped, type Report } from './rows';
@@ -17,7 +18,7 @@ async function restoreMedia(settings: Settings, archive: Archive, scratch: strin
   const draft = path.join(scratch, 'draft');
   for (const { key } of files) {
     await writeFile(draft, chunksOf(archive, key), { flush: true });
-    await rename(draft, mediaPath(settings, key));
+    await renameDurably(draft, mediaPath(settings, key));
   }
   return new Set(files.map(({ key }) => key));
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { rename, rm, writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../settings';
+import { renameDurably } from './renameDurably';
 
 const KEY_PATTERN = /^[a-z0-9][a-z0-9_-]{0,79}\.[a-z0-9]{2,5}$/i;
 
@@ -25,7 +26,7 @@ export async function saveMedia(settings: Settings, key: string, bytes: Uint8Arr
   const draft = join(settings.mediaDir, `.${randomUUID()}`);
   try {
     await writeFile(draft, bytes, { flush: true });
-    await rename(draft, mediaPath(settings, key));
+    await renameDurably(draft, mediaPath(settings, key));
   } finally {
     await rm(draft, { force: true });
   }
