@@ -3,7 +3,7 @@ import { normalizeCode, type PasswordChange } from '@quiz/core/accounts/schemas'
 import type { User } from '@quiz/core/accounts/user';
 import type { Transaction } from 'kysely';
 import type { Context } from '../context';
-import { lockRows } from '../database/lock';
+import { lockUsers } from '../database/lock';
 import type { Tables } from '../database/tables';
 import { DAY_MS } from '../durations';
 import { Failure } from '../http/failure';
@@ -71,7 +71,7 @@ export async function changePassword(
   const confirmed = await confirmPassword(context, user, change.currentPassword, 'currentPassword');
   const passwordHash = await hashPassword(change.password);
   await context.db.transaction().execute(async (transaction) => {
-    await lockRows(transaction, 'users', user.id);
+    await lockUsers(transaction, user.id);
     const account = await findAccount(transaction, user.username);
     if (account?.passwordHash !== confirmed.passwordHash) throw wrongPassword('currentPassword');
     await setPassword(transaction, user.id, passwordHash, token);

@@ -1,5 +1,7 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { normalizeUsername } from '@quiz/core/accounts/schemas';
-import type { Context } from '../context';
+import pLimit from 'p-limit';
+import { perContext, type Context } from '../context';
 import { lockName } from '../database/lock';
 import type { Database, Tables } from '../database/tables';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../durations';
@@ -58,22 +60,11 @@ async function checkAllowances(db: Database, allowances: Allowance[], now: numbe
   });
 }
 
-/**
- * Runs `check`, whose empty result is a failed guess. The verdict is settled under a lock after the check, so parallel
- * guesses learn no more than serial ones, and right ones never use up an allowance.
- */
-export async function limitGuesses<Found>(
-  { db, now }: Context,
-  guess: Guess,
-  check: () => Promise<Found | undefined>,
-): Promise<Found | undefined> {
-  const allowances = await allowancesFor(db, guess);
-  await checkAllowances(db, allowances, now());
-  const found = await check();
-  await db.transaction().execute(async (transaction) => {
+function settle({ db, now }: Context, allowances: Allowance[], failed: boolean): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
     await lockName(transaction, 'guesses');
     const afterFailure = await checkAllowances(transaction, allowances, now());
-    if (found) return;
+    if (!failed) return;
     await transaction
       .insertInto('failedGuesses')
       .values(afterFailure)
@@ -82,6 +73,28 @@ export async function limitGuesses<Found>(
       )
       .execute();
   });
+}
+
+const queueOf = perContext(() => pLimit(1));
+
+/** A class that signs in at once waits here, where it holds neither the event loop nor the pool's connections. */
+function inTurn<Result>(context: Context, work: () => Promise<Result>): Promise<Result> {
+  return queueOf(context)(() => nextTurn().then(work));
+}
+
+/**
+ * Runs `check`, whose empty result is a failed guess. The verdict is settled under a lock after the check, so parallel
+ * guesses learn no more than serial ones, and right ones never use up an allowance.
+ */
+export async function limitGuesses<Found>(
+  context: Context,
+  guess: Guess,
+  check: () => Promise<Found | undefined>,
+): Promise<Found | undefined> {
+  const allowances = await inTurn(context, () => allowancesFor(context.db, guess));
+  await inTurn(context, () => checkAllowances(context.db, allowances, context.now()));
+  const found = await check();
+  await inTurn(context, () => settle(context, allowances, !found));
   return found;
 }
 

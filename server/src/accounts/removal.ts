@@ -1,6 +1,6 @@
 import type { Transaction } from 'kysely';
 import { perContext, type Context } from '../context';
-import { lockRows } from '../database/lock';
+import { lockUsers } from '../database/lock';
 import type { Tables } from '../database/tables';
 
 type Cleanup = (transaction: Transaction<Tables>, studentId: string) => Promise<void>;
@@ -14,7 +14,7 @@ export function onStudentRemoval(context: Context, cleanup: Cleanup): void {
 
 export async function removeStudent(context: Context, studentId: string): Promise<void> {
   await context.db.transaction().execute(async (transaction) => {
-    await lockRows(transaction, 'users', studentId);
+    await lockUsers(transaction, studentId);
     for (const cleanup of cleanupsOf(context)) await cleanup(transaction, studentId);
     await transaction.deleteFrom('users').where('id', '=', studentId).execute();
   });

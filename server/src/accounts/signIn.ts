@@ -1,7 +1,7 @@
 import { normalizeCode, type JoinRequest, type PasswordReset, type SignInRequest } from '@quiz/core/accounts/schemas';
 import type { SignedIn, User } from '@quiz/core/accounts/user';
 import type { Context } from '../context';
-import { lockRows } from '../database/lock';
+import { lockUsers } from '../database/lock';
 import type { Database } from '../database/tables';
 import { Failure } from '../http/failure';
 import { holdsResetCode, setPassword } from './credentials';
@@ -43,7 +43,7 @@ export async function signIn(
   if (!account) throw refusal;
   return db.transaction().execute(async (transaction) => {
     // A password changed while this one was being checked must end this sign-in too.
-    await lockRows(transaction, 'users', account.id);
+    await lockUsers(transaction, account.id);
     if ((await findAccount(transaction, username))?.passwordHash !== account.passwordHash) throw refusal;
     return admit(transaction, await readUser(transaction, account.id), address, now());
   });
@@ -60,7 +60,7 @@ export async function signInWithResetCode(context: Context, reset: PasswordReset
   if (!account) throw refusal;
   const passwordHash = await hashPassword(password);
   return db.transaction().execute(async (transaction) => {
-    await lockRows(transaction, 'users', account.id);
+    await lockUsers(transaction, account.id);
     if (!holdsResetCode(await findAccount(transaction, username), code, now())) throw refusal;
     await setPassword(transaction, account.id, passwordHash);
     return admit(transaction, await readUser(transaction, account.id), address, now());

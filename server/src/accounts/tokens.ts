@@ -1,6 +1,8 @@
 import type { User } from '@quiz/core/accounts/user';
 import { perContext, type Context } from '../context';
 import { batched } from '../database/batch';
+import { isAmong } from '../database/jsonRows';
+import { prepared } from '../database/prepared';
 import type { Database } from '../database/tables';
 import { DAY_MS } from '../durations';
 import { digest, randomToken } from './secrets';
@@ -17,13 +19,15 @@ export async function issueToken(db: Database, userId: string, now: number): Pro
   return token;
 }
 
-async function usersOfHashes({ db, now }: Context, hashes: readonly string[]): Promise<(User | null)[]> {
-  const rows = await selectUsers(db)
+const readHolders = prepared((db, hashes) =>
+  selectUsers(db)
     .innerJoin('tokens', 'tokens.userId', 'users.id')
     .select(['hash', 'lastUsedAt'])
-    .where('hash', 'in', hashes)
-    .where('lastUsedAt', '>', now() - IDLE_LIFETIME_MS)
-    .execute();
+    .where(isAmong(db, 'hash', hashes)),
+);
+
+async function usersOfHashes({ db, now }: Context, hashes: readonly string[]): Promise<(User | null)[]> {
+  const rows = (await readHolders(db, hashes)).filter(({ lastUsedAt }) => lastUsedAt > now() - IDLE_LIFETIME_MS);
   // Use is noted once a day, so that reading does not cost a write.
   const unnoted = rows.filter(({ lastUsedAt }) => lastUsedAt < now() - DAY_MS).map(({ hash }) => hash);
   if (unnoted.length > 0)

@@ -2,6 +2,7 @@ import { fromErrorRecord, toErrorRecord } from '@quiz/core/quiz/progress';
 import { MAX_ATTEMPTS_PER_SYNC, MAX_RECORDS_PER_SYNC, type SyncReply } from '@quiz/core/sync/protocol';
 import { syncRequestSchema } from '@quiz/core/sync/schemas';
 import type { FastifyInstance } from 'fastify';
+import { onStudentRemoval } from '../accounts/removal';
 import { catalogOf } from '../bank/catalog';
 import type { Context } from '../context';
 import { Failure } from '../http/failure';
@@ -9,6 +10,7 @@ import { allow, callerOf } from '../http/guards';
 import { validate } from '../http/validate';
 import { changesSince } from './changes';
 import { positionOf, toCursor } from './cursor';
+import { deleteProgressOf } from './progress';
 import { regrade } from './regrade';
 import { fromAttemptRow, fromProgressRow } from './rows';
 import { saveUpload } from './save';
@@ -46,6 +48,8 @@ async function sync(context: Context, userId: string, body: UncheckedBody): Prom
 }
 
 export function attemptRoutes(app: FastifyInstance, context: Context): void {
+  onStudentRemoval(context, deleteProgressOf);
+
   app.post<{ Body: UncheckedBody }>(
     '/attempts/sync',
     { ...allow('signedIn'), bodyLimit: BODY_LIMIT_BYTES },

@@ -48,11 +48,6 @@ export function fromAttemptRow(row: AttemptRow): Attempt {
   return gradeCard({ ...row, questionIds, answers: Object.fromEntries(answers) }, row.answerKey);
 }
 
-export function toProgressRow(progress: Progress, shortId: number, seq: number): ProgressRow {
-  const [questionId, wrongCount, lastWrongAt, lastCorrectAt] = progress;
-  return { shortId, seq, questionId, wrongCount, lastWrongAt, lastCorrectAt };
-}
-
 export function fromProgressRow({ questionId, wrongCount, lastWrongAt, lastCorrectAt }: ProgressRow): Progress {
   return [questionId, wrongCount, lastWrongAt, lastCorrectAt];
 }

@@ -4,11 +4,12 @@ import { mergeProgress, progressShownBy, type Progress } from '@quiz/core/quiz/p
 import type { Transaction } from 'kysely';
 import { perContext, type Context } from '../context';
 import { batched } from '../database/batch';
-import { lockRows } from '../database/lock';
+import { lockUsers } from '../database/lock';
 import type { Database, Tables } from '../database/tables';
 import { unauthorized } from '../http/failure';
-import { toAttemptRow, toProgressRow } from './rows';
-import { insertAttempts, insertPoints, mergeProgressRows, readHeads } from './statements';
+import { mergeProgressRows } from './progress';
+import { toAttemptRow } from './rows';
+import { insertAttempts, insertPoints, readHeads } from './statements';
 import type { AttemptRow, Head, ProgressRow, SyncPoint } from './tables';
 
 export interface Upload {
@@ -60,17 +61,19 @@ function progressToSave({ upload, newAttempts }: Saving): Progress[] {
 
 async function saveProgress(db: Database, savings: Map<string, Saving>): Promise<void> {
   const byShortId = new Map([...savings.values()].map((saving) => [saving.before.shortId, saving]));
-  const rows = [...byShortId].flatMap(([shortId, saving]) =>
-    progressToSave(saving).map((progress) => toProgressRow(progress, shortId, ++saving.lastSeq)),
-  );
-  for (const row of await mergeProgressRows(db, rows)) byShortId.get(row.shortId)?.changedRecords.push(row);
+  const changes = [...byShortId].map(([shortId, saving]) => {
+    const change = { shortId, firstSeq: saving.lastSeq + 1, progress: progressToSave(saving) };
+    saving.lastSeq += change.progress.length;
+    return change;
+  });
+  for (const row of await mergeProgressRows(db, changes)) byShortId.get(row.shortId)?.changedRecords.push(row);
 }
 
 /** One upload a user. Numbers are taken under the user's lock, so they commit in order and no cursor passes one. */
 async function saveTogether(transaction: Transaction<Tables>, uploads: Upload[]): Promise<Map<string, Saved>> {
   const userIds = uploads.map(({ userId }) => userId);
-  await lockRows(transaction, 'users', ...userIds);
-  const heads = await readHeads(transaction, userIds);
+  await lockUsers(transaction, ...userIds);
+  const heads = new Map((await readHeads(transaction, userIds)).map((head) => [head.userId, head]));
   const savings = new Map<string, Saving>();
   for (const upload of uploads) {
     const head = heads.get(upload.userId);

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { insertRows, type ColumnTypes } from '../database/jsonRows';
-import { isSqlite } from '../database/open';
-import type { Database } from '../database/tables';
-import type { AttemptRow, Head, ProgressRow, SyncPoint } from './tables';
+import { isAmong, preparedInsert, type ColumnTypes } from '../database/jsonRows';
+import { prepared } from '../database/prepared';
+import type { AttemptRow, Head, SyncPoint } from './tables';
 
 const SEQUENCED = { userId: 'text', seq: 'bigint' } as const;
 const ATTEMPT_COLUMNS: ColumnTypes<AttemptRow> = {
@@ -20,49 +19,21 @@ const ATTEMPT_COLUMNS: ColumnTypes<AttemptRow> = {
   finishedAt: 'text',
   finishedAtMs: 'bigint',
 };
-const PROGRESS_COLUMNS: ColumnTypes<ProgressRow> = {
-  shortId: 'bigint',
-  seq: 'bigint',
-  questionId: 'text',
-  wrongCount: 'bigint',
-  lastWrongAt: 'bigint',
-  lastCorrectAt: 'bigint',
-};
-const GROWING_COLUMNS = ['"wrongCount"', '"lastWrongAt"', '"lastCorrectAt"'];
 
 /** A user who is gone is left out. */
-export async function readHeads(db: Database, userIds: string[]): Promise<Map<string, Head>> {
+export const readHeads = prepared<string[], Head>((db, userIds) => {
   const latest = sql`from "syncPoints" where "userId" = users.id order by seq desc limit 1`;
-  const { rows } = await sql<Head>`
+  return sql<Head>`
     select id as "userId", "shortId",
       coalesce((select seq ${latest}), 0) as seq, coalesce((select tag ${latest}), '') as tag
-    from users where id in (${sql.join(userIds)})`.execute(db);
-  return new Map(rows.map((head) => [head.userId, head]));
-}
+    from users where ${isAmong(db, 'id', userIds)}`;
+});
 
 /** Gives the rows that went in: those whose id was new. */
-export async function insertAttempts(db: Database, rows: AttemptRow[]): Promise<Pick<AttemptRow, 'id' | 'userId'>[]> {
-  if (rows.length === 0) return [];
-  const insert = insertRows(db, 'attempts', ATTEMPT_COLUMNS, rows);
-  return (await sql<AttemptRow>`${insert} on conflict (id) do nothing returning id, "userId"`.execute(db)).rows;
-}
+export const insertAttempts = preparedInsert<AttemptRow, Pick<AttemptRow, 'id' | 'userId'>>(
+  'attempts',
+  ATTEMPT_COLUMNS,
+  (insert) => sql`${insert} on conflict (id) do nothing returning id, "userId"`,
+);
 
-/** Keeps the highest of each field, as `mergeProgress` does, and gives the error records that changed. */
-export async function mergeProgressRows(db: Database, rows: ProgressRow[]): Promise<ProgressRow[]> {
-  if (rows.length === 0) return [];
-  const highest = isSqlite(db) ? 'max' : 'greatest';
-  const merge = GROWING_COLUMNS.map((name) => `${name} = ${highest}(progress.${name}, excluded.${name})`).join();
-  const grows = GROWING_COLUMNS.map((name) => `excluded.${name} > progress.${name}`).join(' or ');
-  const upsert = sql<ProgressRow>`${insertRows(db, 'progress', PROGRESS_COLUMNS, rows)}
-    on conflict ("shortId", "questionId") do update set seq = excluded.seq, ${sql.raw(merge)} where ${sql.raw(grows)}
-    returning *`;
-  // Most rows were never wrong. PostgreSQL can keep them off the wire; SQLite cannot filter what a write returns.
-  const query = isSqlite(db)
-    ? upsert
-    : sql<ProgressRow>`with changed as (${upsert}) select * from changed where "wrongCount" > 0`;
-  return (await query.execute(db)).rows.filter(({ wrongCount }) => wrongCount > 0);
-}
-
-export async function insertPoints(db: Database, points: SyncPoint[]): Promise<void> {
-  if (points.length > 0) await insertRows(db, 'syncPoints', { ...SEQUENCED, tag: 'text' }, points).execute(db);
-}
+export const insertPoints = preparedInsert<SyncPoint>('syncPoints', { ...SEQUENCED, tag: 'text' });

@@ -4,7 +4,7 @@ import { STUDENT_LEFT, type CardContent } from '@quiz/core/cards/card';
 import type { Save } from '@quiz/core/publishing/schemas';
 import { catalogOf } from '../bank/catalog';
 import type { Context } from '../context';
-import { lockRows } from '../database/lock';
+import { lockUsers } from '../database/lock';
 import { Failure } from '../http/failure';
 import { holdForSave, versionOf } from '../publishing/versions';
 
@@ -20,7 +20,7 @@ export async function saveCard(context: Context, teacher: User, request: CardCon
   const version = versionOf([title, questionIds, assignedTo.toSorted()]);
   const content = { title, questionIds: JSON.stringify(questionIds), version };
   await context.db.transaction().execute(async (transaction) => {
-    await lockRows(transaction, 'users', ...assignedTo);
+    await lockUsers(transaction, ...assignedTo);
     const students = await transaction
       .selectFrom('users')
       .select('id')

@@ -1,6 +1,7 @@
 import { PostgresDialect, PostgresIntrospector, sql } from 'kysely';
 import type { DatabaseIntrospector, DatabaseMetadataOptions, Dialect, Kysely, TableMetadata } from 'kysely';
 import pg from 'pg';
+import { preparedName } from './prepared';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -17,6 +18,14 @@ function ownSchemaIntrospector(db: Kysely<unknown>): DatabaseIntrospector {
   return Object.assign(new PostgresIntrospector(db), { getTables });
 }
 
+/** Kysely gives pg no statement's name, and pg prepares only those that have one. */
+function namePreparedStatements(client: pg.PoolClient): void {
+  const send = client.query.bind(client);
+  Object.assign(client, {
+    query: (text: string, values: unknown[]) => send({ text, values, name: preparedName(text) }),
+  });
+}
+
 export function postgresDialect(connectionString: string): Dialect {
   // Big integers here are instants and counts, which a double holds exactly; SQLite gives numbers too.
   const types = new pg.TypeOverrides();
@@ -24,5 +33,6 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   // A dropped connection fails its own query and is replaced; unheard, its error would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', namePreparedStatements);
   return Object.assign(new PostgresDialect({ pool }), { createIntrospector: ownSchemaIntrospector });
 }

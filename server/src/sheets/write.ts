@@ -4,7 +4,7 @@ import { findRival, isSameEntry, type Sheet, type SheetEntry } from '@quiz/core/
 import type { Transaction } from 'kysely';
 import { readStudent } from '../accounts/users';
 import type { Context } from '../context';
-import { lockName, lockRows } from '../database/lock';
+import { lockName, lockUsers } from '../database/lock';
 import type { Tables } from '../database/tables';
 import { Failure, notFound } from '../http/failure';
 import { copyFromBank, toWrongRows } from './copies';
@@ -34,7 +34,7 @@ async function insertVersion(db: Transaction<Tables>, teacher: User, sheet: Shee
 /** Every write to a student's sheets waits for the one before it. */
 function revise(context: Context, teacher: User, id: string, studentId: string, revision: Revision): Promise<Sheet> {
   return context.db.transaction().execute(async (db) => {
-    await lockRows(db, 'users', studentId);
+    await lockUsers(db, studentId);
     await lockName(db, `sheet ${id}`);
     const student = await readStudent(db, teacher.schoolId, studentId);
     const holder = await db.selectFrom('sheets').select('studentId').where('id', '=', id).executeTakeFirst();
