@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { buildStale, TARGETS } from './build/targets';
+import { buildStale, SERVER } from './build/targets';
 import { LANES, STEPS, type Outcome } from './checks/steps';
 import { ensureSystemPackages } from './checks/systemPackages';
 import { describeTally, NO_TESTS, settle, sum, type Tally } from './checks/tally';
@@ -28,7 +28,7 @@ const queue = Object.entries(STEPS).filter(([name]) => asked.length === 0 || ask
 announceFolder('BANK_DIR', 'the tests use the sample bank');
 announceFolder('BANK_COPIES_DIR', 'the converter is not tried on the public copies');
 await ensureSystemPackages();
-await buildStale(TARGETS);
+await buildStale([SERVER]);
 
 console.log(`Running ${queue.map(([name]) => name).join(', ')}…`);
 const tallies: Tally[] = [];

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expo } from '../lib/expo';
 import { APP_DIR, CACHE_DIR, ROOT } from '../lib/paths';
 import { startThrowawayPostgres } from '../lib/postgres';
-import { run } from '../lib/run';
+import { ROOMY_HEAP, run } from '../lib/run';
 import { NO_TESTS, readJestReport, readPlaywrightReport, settle, type Tally } from './tally';
 
 export interface Outcome {
@@ -30,6 +30,7 @@ async function suite(name: string, args: string[], report: string, env?: NodeJS.
   return { tally: settle(existsSync(report) ? read(readFileSync(report, 'utf8')) : NO_TESTS, ok), output };
 }
 
+/** Playwright's own set-up builds the web app, so the other steps need not wait for it. */
 function browserTests(): Promise<Outcome> {
   const report = reportFile('browser');
   const args = ['test', `--workers=${HALF_THE_CORES + 1}`, '--reporter=list,json'];
@@ -38,7 +39,12 @@ function browserTests(): Promise<Outcome> {
 
 function phoneTests(): Promise<Outcome> {
   const report = reportFile('phone');
-  return suite('jest', ['--config=app/jest.config.js', '--runInBand', '--json', `--outputFile=${report}`], report);
+  return suite(
+    'jest',
+    ['--config=app/jest.config.js', '--runInBand', '--json', `--outputFile=${report}`],
+    report,
+    ROOMY_HEAP,
+  );
 }
 
 function nodeTests(name: string, folders: string[], databaseUrl?: string): Promise<Outcome> {
@@ -59,7 +65,8 @@ async function hermesExports(): Promise<Outcome> {
   if (!hasCompiler) console.log('Hermes has no compiler for Linux on Arm: the phone bundles stay JavaScript.');
   const outputDir = join(APP_DIR, '.expo/phones');
   const args = ['export', '--platform=ios', '--platform=android', `--output-dir=${outputDir}`];
-  const output = await expo([...args, `--max-workers=${HALF_THE_CORES}`, ...(hasCompiler ? [] : ['--no-bytecode'])]);
+  // Each further worker would load Babel and warm up anew, while the other steps keep the cores busy anyway.
+  const output = await expo([...args, '--max-workers=1', ...(hasCompiler ? [] : ['--no-bytecode'])]);
   rmSync(outputDir, { recursive: true });
   return { tally: ONE_CHECK, output };
 }
@@ -67,12 +74,12 @@ async function hermesExports(): Promise<Outcome> {
 /** The longest first, so that the short ones fill the gaps. */
 export const STEPS: Record<string, () => Promise<Outcome>> = {
   browser: browserTests,
-  unit: () => nodeTests('unit', []),
   phone: phoneTests,
-  postgres: postgresTests,
+  unit: () => nodeTests('unit', []),
   hermes: hermesExports,
-  lint: () => check('eslint', '--max-warnings=0', '.'),
+  postgres: postgresTests,
   types: () => check('tsc', '--build', 'core', 'server', 'app', 'scripts', 'e2e'),
+  lint: () => check('eslint', '--max-warnings=0', '.'),
 };
 
 /** How many steps run at once. */

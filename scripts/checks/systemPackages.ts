@@ -4,7 +4,7 @@ import { run } from '../lib/run';
 
 /** Debian's package names, each with the way to tell that what it provides is there. */
 const FINDERS: Record<string, () => string | undefined> = {
-  chromium: findChromium,
+  'chromium chromium-headless-shell': findChromium,
   postgresql: () => process.env.TEST_DATABASE_URL ?? findPostgres(),
   'speech-dispatcher speech-dispatcher-espeak-ng': () => findProgram('speech-dispatcher'),
   'espeak-ng': () => findProgram('espeak-ng'),

@@ -8,6 +8,9 @@ export interface Finished {
   output: string;
 }
 
+/** For a tool that spends its time in Babel, whose short-lived trees would keep Node's default collector busy. */
+export const ROOMY_HEAP = { NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}` };
+
 /** Runs a program to its end. `env` adds to the current environment, and undefined removes a setting. */
 export async function run(program: string, args: string[], options: SpawnOptions = {}): Promise<Finished> {
   const child = spawn(program, args, {
