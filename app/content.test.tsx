@@ -61,6 +61,7 @@ test('a lesson with a photo from the library is kept as a file, read offline, an
   await waitFor(async () =>
     expect(await device.rows.keys('user/')).toContainEqual(expect.stringMatching(/lessons\/[^#]+$/)),
   );
+  await waitFor(() => expect(uploadsOnPhone()).toHaveLength(1));
 
   setOnline(false);
   relaunchApp();
@@ -72,7 +73,6 @@ test('a lesson with a photo from the library is kept as a file, read offline, an
   expect(screen.getByRole('button', { name: 'Edit lesson' })).toBeDisabled();
 
   const held = files.size;
-  expect(uploadsOnPhone()).toHaveLength(1);
   await forgetUploads(device);
   expect([uploadsOnPhone(), files.size]).toEqual([[], held - 1]);
 });

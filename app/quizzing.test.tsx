@@ -13,7 +13,9 @@ import {
   setOnline,
   signIn,
   storedQuiz,
+  storedValues,
   type,
+  untilGone,
   withServer,
 } from './testing/phoneApp';
 
@@ -21,7 +23,7 @@ const world = withServer();
 
 async function answerAll(wrong: number) {
   await screen.findByText(/^1 \/ /);
-  const { questionIds } = storedQuiz();
+  const { questionIds } = await storedQuiz();
   for (const [position, id] of questionIds.entries()) {
     const { it, correct } = world.bank.statement(id);
     await screen.findByText(it);
@@ -31,6 +33,7 @@ async function answerAll(wrong: number) {
   await press('Finish');
   await screen.findByText('You have answered every question.');
   await press('Finish');
+  await waitFor(() => expect(storedValues('/open/')).toEqual([]));
   return questionIds;
 }
 
@@ -69,13 +72,13 @@ test('a student joins, takes a simulation offline, clears the errors, and syncs 
   await screen.findByText('2 attempts to send');
 
   setOnline(true);
-  await waitFor(() => expect(screen.queryAllByText(/to send/).length).toBe(0));
+  await untilGone(/to send/);
   const [student] = await world.school.teacher.api.get<any[]>('/students');
   expect(student.lastSimulations).toMatchObject([{ errors: 4, passed: false }]);
 
   await press('Stats', 'tab');
   await screen.findByLabelText('Errors, oldest first: 4, 0');
-}, 180_000);
+});
 
 test('play appears when voices arrive late, reads the language shown, and stops with the question', async () => {
   // The first answer is empty and the second never comes.
@@ -90,7 +93,7 @@ test('play appears when voices arrive late, reads the language shown, and stops 
   launchApp();
   await signIn(await world.school.addStudent());
   await press(/^Simulation/);
-  const { questionIds } = storedQuiz();
+  const { questionIds } = await storedQuiz();
   const position = questionIds.findIndex((id) => german.has(id));
   for (let step = 0; step < position; step++) await press('Next');
 
@@ -102,7 +105,7 @@ test('play appears when voices arrive late, reads the language shown, and stops 
   expect(Speech.stop).toHaveBeenCalledTimes(1);
 
   await choose('Question language', 'it');
-  expect(screen.queryByLabelText('Read aloud')).toBeNull();
+  await waitFor(() => expect(screen.queryAllByLabelText('Read aloud').length).toBe(0));
 });
 
 test('full storage is said plainly, and the answers are saved once there is room', async () => {
@@ -115,6 +118,7 @@ test('full storage is said plainly, and the answers are saved once there is room
   await screen.findByText('Your answers are not being saved');
   storage.totalLimit = room;
   await press('Try again');
+  await untilGone('Your answers are not being saved');
   relaunchApp();
   await screen.findByText(/^1 of 30 answered/);
 });
@@ -133,5 +137,5 @@ test('a build with no address asks for the server once, in the language of the p
   phone.languageCode = 'en';
   relaunchApp();
   await signIn(await world.school.addStudent());
-  expect(screen.getByText('Hello, Giulia!')).toBeTruthy();
+  await screen.findByText('Hello, Giulia!');
 });

@@ -1,8 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SAMPLE_BANK_DIR } from '../scripts/lib/paths';
-import { choose, launchApp, press, relaunchApp, signIn, type, withServer } from './testing/phoneApp';
+import {
+  choose,
+  launchApp,
+  press,
+  relaunchApp,
+  signIn,
+  signOut,
+  storedValues,
+  type,
+  withServer,
+} from './testing/phoneApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -42,6 +52,9 @@ test('a teacher records a sheet across a restart, and the student reads it', asy
   fireEvent.press(await screen.findByText(new RegExp(`^No. ${byWords.id} `)));
   await press('Done · 2 ticked');
   await press('Was blank');
+  await waitFor(() =>
+    expect(storedValues('/sheetDraft/')).toMatchObject([{ entry: { wrong: [{}, { given: null }] } }]),
+  );
 
   relaunchApp();
   await press('Continue');
@@ -55,9 +68,7 @@ test('a teacher records a sheet across a restart, and the student reads it', asy
   expect(await student.api.get('/sheets')).toMatchObject([{ date: '2025-03-30', passed: true, wrong }]);
 
   await press('Back');
-  await press('Profile', 'tab');
-  await press('Sign out');
-  await press('Sign out');
+  await signOut();
   await signIn(student);
   await press('School', 'tab');
   await press('Open');

@@ -1,5 +1,6 @@
-import { readRows } from './pages/deviceRows';
+import { countFigures, readRows, untilStored } from './pages/deviceRows';
 import {
+  answerDialog,
   button,
   expectHome,
   field,
@@ -55,7 +56,7 @@ test('a broken first download says so and goes on', async ({ page, student }) =>
   await page.context().unrouteAll();
   await page.reload();
   await expectHome(page);
-  expect(await page.evaluate(async () => (await (await caches.open('figures')).keys()).length)).toBe(15);
+  expect(await countFigures(page)).toBe(15);
 });
 
 test('the interface follows the device, and can be changed', async ({ openDevice, server, student }) => {
@@ -66,7 +67,8 @@ test('the interface follows the device, and can be changed', async ({ openDevice
   await submitSignIn(page, student);
   await openTab(page, 'Profile');
   await field(page, 'App language').selectOption('fr');
-  await expect.poll(async () => (await readRows(page, 'preferences'))[0]?.[1]).toContain('fr');
+  await untilStored(page, 'preferences', [{ interfaceLanguage: 'fr' }]);
+  await expect(page).toHaveURL('/app/profile');
   await page.reload();
   await expect(button(page, 'Se déconnecter')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
@@ -85,7 +87,7 @@ test('signing out offline says what is unsent, and the next student sees none of
   await openTab(page, 'Profile');
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 attempt is not sent yet');
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await answerDialog(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
 
   await goOnline(page);
@@ -110,8 +112,9 @@ test('a new password signs the other device out, which keeps its open quiz', asy
 }) => {
   await signIn(page, student);
   await tile(page, 'Simulation').click();
-  await openStatements(page, bank);
+  const [first] = await openStatements(page, bank);
   await answerCard(page, true).click();
+  await untilStored(page, '/open/', [{ answers: { [first!.id]: true } }]);
 
   const other = await openDevice();
   await signIn(other, student);
@@ -143,6 +146,7 @@ test('a student changes category, default language and time, and then deletes th
   await expectAccessible(page);
   await field(page, 'Category').selectOption('AM');
   await expect(field(page, 'Category')).toHaveValue('AM');
+  await untilStored(page, 'account/user', [{ category: 'AM' }]);
   await field(page, 'Default exam language').selectOption('fr');
   await expect(field(page, 'Default exam language')).toHaveValue('fr');
   await field(page, 'Simulation time').selectOption('25');

@@ -1,22 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
 import type { DrivingSlot, TheorySession } from '@quiz/core/bookings/records';
-import { button, field, openTab, shown, signIn, tile } from './pages/entry';
-import { readCopy } from './pages/deviceRows';
+import { answerDialog, button, enterSchoolPage, field, openTab, shown, tile } from './pages/entry';
+import { untilCopied } from './pages/deviceRows';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline } from './support/browser';
 import { expect, test } from './support/fixtures';
+import { overtake } from './support/overtake';
 import { addSession, addSlot, hoursAhead } from './support/timetable';
 
 test.use({ sampleBank: true });
 
 const bookButtons = (page: Page): Locator => button(page, /^Book .+/);
 const cancelButtons = (page: Page): Locator => button(page, /^Cancel \w+,? \d/);
-const confirm = (page: Page, name: string): Promise<void> => button(page.getByRole('dialog'), name).click();
-
-async function openTile(page: Page, title: string): Promise<void> {
-  await openTab(page, 'School');
-  await tile(page, title).click();
-}
 
 /** The last Sunday of a month of next year: the clocks change on it in March and October. */
 function lastSundayOf(month: number): string {
@@ -29,8 +24,7 @@ test('check 8: a full session is greyed out, and a forced booking is refused', a
   const classmate = await school.addStudent();
   const full = await addSession(school, hoursAhead(48), 1, classmate);
   const filling = await addSession(school, hoursAhead(96), 1);
-  await signIn(page, student);
-  await openTile(page, 'Theory booking');
+  await enterSchoolPage(page, student, 'Theory booking');
 
   await expect(shown(page, 'Full')).toBeVisible();
   await expect(bookButtons(page).first()).toBeDisabled();
@@ -38,7 +32,8 @@ test('check 8: a full session is greyed out, and a forced booking is refused', a
   expect((await student.api.send('POST', `/sessions/${full.id}/book`)).status).toBe(409);
 
   // A page that is out of date forces the attempt too.
-  await classmate.api.post(`/sessions/${filling.id}/book`);
+  const booking = `/sessions/${filling.id}/book`;
+  await overtake(page, booking, () => classmate.api.post(booking));
   await bookButtons(page).last().click();
   await expect(shown(page, 'This session is full. Choose another.')).toBeVisible();
   await expect(shown(page, 'Full')).toHaveCount(2);
@@ -49,11 +44,10 @@ test('check 8: a full session is greyed out, and a forced booking is refused', a
 
 test('check 9: cancelling a lesson 20 hours away says to contact the school', async ({ page, school, student }) => {
   await addSlot(school, hoursAhead(20));
-  await signIn(page, student);
-  await openTile(page, 'Driving lessons');
+  await enterSchoolPage(page, student, 'Driving lessons');
   await bookButtons(page).click();
   await expect(page.getByRole('dialog')).toContainText('you cannot cancel it');
-  await confirm(page, 'Book');
+  await answerDialog(page, 'Book');
 
   await cancelButtons(page).click();
   await expect(shown(page, 'Contact your school to cancel')).toBeVisible();
@@ -67,22 +61,22 @@ test('check 9: cancelling a lesson 20 hours away says to contact the school', as
 
 test('a student holds two lessons at most, and reads them offline', async ({ page, school, student }) => {
   for (const hours of [48, 50, 72]) await addSlot(school, hoursAhead(hours));
-  await signIn(page, student);
-  await openTile(page, 'Driving lessons');
+  await enterSchoolPage(page, student, 'Driving lessons');
   for (const held of [1, 2]) {
     await bookButtons(page).first().click();
     await expect(cancelButtons(page)).toHaveCount(held);
+    await expect(bookButtons(page)).toHaveCount(3 - held);
   }
+  // Every button is disabled while a booking is under way.
+  await expect(cancelButtons(page).first()).toBeEnabled();
   await expect(bookButtons(page)).toBeDisabled();
 
   await cancelButtons(page).first().click();
-  await confirm(page, 'Cancel lesson');
+  await answerDialog(page, 'Cancel lesson');
   await expect(bookButtons(page).last()).toBeEnabled();
   await expect(bookButtons(page)).toHaveCount(2);
 
-  for (const path of ['/slots/upcoming', '/slots/open']) {
-    await expect.poll(() => readCopy(page, path)).toEqual(await student.api.get(path));
-  }
+  await untilCopied(page, student, '/slots/upcoming', '/slots/open', '/slots/past');
   await goOffline(page);
   await page.reload();
   await expect(shown(page, 'offline')).toBeVisible();
@@ -99,8 +93,7 @@ test('a session goes from teacher to student, who hears of its changes', async (
   openDevice,
 }) => {
   const desk = await openDevice();
-  await signIn(desk, school.teacher);
-  await openTile(desk, 'Theory sessions');
+  await enterSchoolPage(desk, school.teacher, 'Theory sessions');
   await button(desk, 'New session').click();
   await field(desk, 'Seats').fill('0');
   await button(desk, 'Save').click();
@@ -112,8 +105,7 @@ test('a session goes from teacher to student, who hears of its changes', async (
   await expect(tile(desk, '18:00–19:00')).toContainText('0 of 3');
   await expectAccessible(desk);
 
-  await signIn(page, student);
-  await openTile(page, 'Theory booking');
+  await enterSchoolPage(page, student, 'Theory booking');
   await bookButtons(page).click();
   await expect(shown(page, 'Booked · 2 seats left')).toBeVisible();
   await cancelButtons(page).click();
@@ -134,7 +126,7 @@ test('a session goes from teacher to student, who hears of its changes', async (
 
   await tile(desk, '19:30–20:30').click();
   await button(desk, 'Remove').click();
-  await confirm(desk, 'Remove');
+  await answerDialog(desk, 'Remove');
   await expect(shown(desk, /^No sessions are planned/)).toBeVisible();
   await openTab(page, 'School');
   await expect(shown(page, 'Your school cancelled your theory seat').last()).toBeVisible();
@@ -155,8 +147,7 @@ test("slots on clock-change days follow the school's clock, from a device abroad
     await field(desk, 'Start time').fill(time);
     await button(desk, 'Save').click();
   }
-  await signIn(desk, school.teacher);
-  await openTile(desk, 'Driving slots');
+  await enterSchoolPage(desk, school.teacher, 'Driving slots');
   await button(desk, 'New slot').click();
   await save(spring, '02:30');
   await expect(shown(desk, 'The clocks go forward that day and skip this time.')).toBeVisible();
@@ -172,7 +163,7 @@ test("slots on clock-change days follow the school's clock, from a device abroad
   await student.api.post(`/slots/${slots[0]?.id}/book`);
   await tile(desk, '09:00–10:00').click();
   await button(desk, 'Cancel booking of Giulia Rossi').click();
-  await confirm(desk, 'Cancel booking');
+  await answerDialog(desk, 'Cancel booking');
   await expect(shown(desk, 'Nobody has booked.')).toBeVisible();
   await expectAccessible(desk);
 });

@@ -1,6 +1,6 @@
 import { writeChangedBank } from '@quiz/server/bank/testing/bankFolder';
-import { answerDialog, enterSchoolPage } from './pages/content';
-import { button, field, shown, signIn, tile } from './pages/entry';
+import { untilCopied } from './pages/deviceRows';
+import { answerDialog, button, enterSchoolPage, field, shown, signIn, tile } from './pages/entry';
 import { answerAll, finishQuiz, questionCard } from './pages/runner';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline } from './support/browser';
@@ -63,56 +63,61 @@ test('acceptance 7: a teacher’s card of 10 questions is listed for its student
     .toMatchObject([{ mode: 'teacher', cardId: card.id, errors: 4, passed: null }]);
 });
 
-test('offline, the last list of cards shows and starts nothing', async ({ page, school, student, bank }) => {
-  await signIn(page, student);
-  await tile(page, 'Teacher cards').click();
-  await expect(page.getByRole('main').getByText('No card from your teacher')).toBeVisible();
-  const questionIds = [bank.statements[0]!.id];
-  await school.teacher.api.post('/cards', { title: 'Signs', questionIds, assignedTo: [student.user.id] });
-  await page.reload();
-  await expect(tile(page, 'Signs')).toBeEnabled();
+test.describe('on the sample', () => {
+  test.use({ sampleBank: true });
 
-  await goOffline(page);
-  await expect(shown(page, 'offline')).toBeVisible();
-  await expect(tile(page, 'Signs')).toBeDisabled();
-  await goOnline(page);
-  await expect(tile(page, 'Signs')).toBeEnabled();
-});
+  test('offline, the last list of cards shows and starts nothing', async ({ page, school, student, bank }) => {
+    await signIn(page, student);
+    await tile(page, 'Teacher cards').click();
+    await expect(page.getByRole('main').getByText('No card from your teacher')).toBeVisible();
+    const questionIds = [bank.statements[0]!.id];
+    await school.teacher.api.post('/cards', { title: 'Signs', questionIds, assignedTo: [student.user.id] });
+    await page.reload();
+    await expect(tile(page, 'Signs')).toBeEnabled();
 
-test('a teacher’s edit outlives a colleague’s change and a student’s leaving', async ({
-  page,
-  school,
-  student,
-  bank,
-}) => {
-  const { api } = school.teacher;
-  const leaver = await school.addStudent({ displayName: 'Marco Neri' });
-  const questionIds = bank.statements.slice(0, 2).map(({ id }) => id);
-  const card = await api.post<any>('/cards', {
-    title: 'Signs',
-    questionIds,
-    assignedTo: [student.user.id, leaver.user.id],
+    await goOffline(page);
+    await expect(shown(page, 'offline')).toBeVisible();
+    await expect(tile(page, 'Signs')).toBeDisabled();
+    await goOnline(page);
+    await expect(tile(page, 'Signs')).toBeEnabled();
   });
-  await enterSchoolPage(page, school.teacher, 'Teacher cards');
-  await tile(page, 'Signs').click();
-  await field(page, 'Title').fill('Mine');
-  await button(page, `Remove question ${questionIds[0]}`).click();
 
-  await api.post('/cards', { ...card, title: 'Theirs' });
-  await api.send('DELETE', `/students/${leaver.user.id}`);
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('A student has left');
-  await expect(tile(page, 'Choose students')).toContainText('1 student');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Someone changed or removed this');
-  await button(page, 'Save mine anyway').click();
-  await expect(tile(page, 'Mine')).toContainText('1 question · 1 student');
+  test('a teacher’s edit outlives a colleague’s change and a student’s leaving', async ({
+    page,
+    school,
+    student,
+    bank,
+  }) => {
+    const { api } = school.teacher;
+    const leaver = await school.addStudent({ displayName: 'Marco Neri' });
+    const questionIds = bank.statements.slice(0, 2).map(({ id }) => id);
+    const card = await api.post<any>('/cards', {
+      title: 'Signs',
+      questionIds,
+      assignedTo: [student.user.id, leaver.user.id],
+    });
+    await enterSchoolPage(page, school.teacher, 'Teacher cards');
+    await tile(page, 'Signs').click();
+    await expect(shown(page, 'Giulia Rossi, Marco Neri')).toBeVisible();
+    await field(page, 'Title').fill('Mine');
+    await button(page, `Remove question ${questionIds[0]}`).click();
 
-  await tile(page, 'Mine').click();
-  await button(page, 'Remove').click();
-  await answerDialog(page, 'Remove');
-  await expect(shown(page, 'Cards that you set for students appear here')).toBeVisible();
-  expect(await student.api.get('/cards')).toEqual([]);
+    await api.post('/cards', { ...card, title: 'Theirs' });
+    await api.send('DELETE', `/students/${leaver.user.id}`);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText('A student has left');
+    await expect(tile(page, 'Choose students')).toContainText('1 student');
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText('Someone changed or removed this');
+    await button(page, 'Save mine anyway').click();
+    await expect(tile(page, 'Mine')).toContainText('1 question · 1 student');
+
+    await tile(page, 'Mine').click();
+    await button(page, 'Remove').click();
+    await answerDialog(page, 'Remove');
+    await expect(shown(page, 'Cards that you set for students appear here')).toBeVisible();
+    expect(await student.api.get('/cards')).toEqual([]);
+  });
 });
 
 test.describe('with an older edition on the device', () => {
@@ -124,6 +129,7 @@ test.describe('with an older edition on the device', () => {
     await writeChangedBank(bank.dir, older, { drop: questionIds.slice(1) });
     await server.cli('bank', 'import', older);
     await signIn(page, student);
+    await untilCopied(page, student, '/cards');
     await server.cli('bank', 'import', bank.dir);
     await school.teacher.api.post('/cards', { title: 'Signs', questionIds, assignedTo: [student.user.id] });
 

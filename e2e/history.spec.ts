@@ -1,4 +1,4 @@
-import { readRows } from './pages/deviceRows';
+import { countAttempts } from './pages/deviceRows';
 import { button, expectHome, openTab, shown, signIn, tile } from './pages/entry';
 import { answerAll, answerCard, finishQuiz, openStatements } from './pages/runner';
 import { expectAccessible } from './support/accessibility';
@@ -51,7 +51,7 @@ test('acceptance 6 and 11: two offline attempts show in Stats, sync, and match o
 
   await goOnline(page);
   await expect(shown(page, /to send/)).toHaveCount(0);
-  await expect.poll(async () => (await readRows(page, '/history/')).join().match(/"synced":true/g)?.length).toBe(2);
+  await expect.poll(() => countAttempts(page)).toEqual({ stored: 2, unsent: 0 });
   const other = await openDevice();
   await signIn(other, student);
   for (const device of [page, other]) {
@@ -124,7 +124,7 @@ test.describe('on the sample', () => {
     await expect(shown(tab, 'fail, 29 errors')).toBeVisible();
     await tile(tab, 'Simulation').click();
     await finishQuiz(tab);
-    await expect.poll(async () => (await readRows(tab, '/history/')).join().match(/"synced":false/g)?.length).toBe(2);
+    await expect.poll(() => countAttempts(tab)).toEqual({ stored: 2, unsent: 2 });
     await page.goto('/');
     await expect(shown(page, '2 attempts to send')).toBeVisible();
   });

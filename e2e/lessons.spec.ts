@@ -1,11 +1,14 @@
-import { answerDialog, enterSchoolPage, expectPicture, pickFile } from './pages/content';
-import { button, field, shown, tile } from './pages/entry';
+import { untilCopied } from './pages/deviceRows';
+import { answerDialog, button, enterSchoolPage, field, shown, tile } from './pages/entry';
+import { expectPicture, pickFile } from './pages/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { photo } from './support/pictures';
 
 const MARKUP = '<img src="http://example.invalid/a.png" onerror="alert(1)"> <b>&amp;</b>';
+
+test.use({ sampleBank: true });
 
 test('a teacher writes a lesson with a photo, and a student reads it, offline too', async ({
   page,
@@ -29,6 +32,7 @@ test('a teacher writes a lesson with a photo, and a student reads it, offline to
   await expectAccessible(desk);
   await button(desk, 'Save').click();
   await expect(tile(desk, 'Junctions')).toContainText(bank.topicName(topicId));
+  const [{ id }] = await student.api.get<any>('/lessons');
   await school.teacher.api.post('/lessons', { title: 'Unread', topicId, body: 'Text', imageKeys: [] });
 
   await enterSchoolPage(page, student, 'Review lessons');
@@ -40,12 +44,14 @@ test('a teacher writes a lesson with a photo, and a student reads it, offline to
   await expectPicture(page, 'Picture 1', 1600);
   await page.setViewportSize({ width: 320, height: 568 });
   await expectAccessible(page);
+  await untilCopied(page, student, '/lessons', `/lessons/${id}`);
   await button(page, 'Back').click();
   await expect(tile(page, 'Junctions')).toContainText('Available offline');
   await expect(tile(page, 'Unread')).not.toContainText('Available offline');
   await expectAccessible(page);
 
   await goOffline(page);
+  await expect(page).toHaveURL('/app/lessons');
   await page.reload();
   await tile(page, 'Unread').click();
   await expect(shown(page, 'Connect to see this page for the first time.')).toBeVisible();
@@ -82,8 +88,10 @@ test('typed text is not lost to Back, a reload or a lost connection', async ({ p
   await page.keyboard.type('hour’s ');
   await button(page, 'Back').click();
   await answerDialog(page, 'Stay');
+  const editor = page.url();
   await page.evaluate(() => history.back());
   await answerDialog(page, 'Stay');
+  await expect(page).toHaveURL(editor);
   const warning = page.waitForEvent('dialog');
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await (await warning).dismiss();

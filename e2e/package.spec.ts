@@ -3,16 +3,24 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { ROOT, SAMPLE_BANK_DIR } from '../scripts/lib/paths';
 import { runOrFail } from '../scripts/lib/run';
-import { goOffline, untilInstalled } from './support/browser';
+import { goOffline, launchOptions, untilInstalled } from './support/browser';
 import { test as base, expect } from './support/fixtures';
 import { TestServer } from './support/server';
 
 // These tests run on `npm pack`'s tarball, unpacked away from the checkout with only its declared dependencies.
-const test = base.extend<{ unpacked: string }>({
-  async unpacked({}, use) {
+const test = base.extend<{ unpacked: string }, { tarball: string }>({
+  tarball: [
+    async ({}, use) => {
+      const folder = mkdtempSync(join(tmpdir(), 'quiz-tarball-'));
+      await runOrFail('npm', ['pack', '--ignore-scripts', '--pack-destination', folder]);
+      await use(join(folder, readdirSync(folder)[0]));
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  async unpacked({ tarball }, use) {
     const folder = mkdtempSync(join(tmpdir(), 'quiz-package-'));
-    await runOrFail('npm', ['pack', '--ignore-scripts', '--pack-destination', folder]);
-    await runOrFail('tar', ['-xzf', readdirSync(folder)[0]], { cwd: folder });
+    await runOrFail('tar', ['-xzf', tarball], { cwd: folder });
     for (const name of Object.keys(manifestOf(join(folder, 'package')).dependencies)) {
       const link = join(folder, 'node_modules', name);
       mkdirSync(dirname(link), { recursive: true });
@@ -28,6 +36,10 @@ const test = base.extend<{ unpacked: string }>({
     await server.dispose();
   },
 });
+
+// Only the whole browser can say whether an app is installable.
+test.use({ launchOptions: launchOptions() });
+test.describe.configure({ mode: 'default' });
 
 const manifestOf = (folder) => JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
 const signInButton = (page) => page.getByRole('button', { name: 'Sign in' }).first();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { readRows } from './pages/deviceRows';
-import { button, field, shown, signIn, tile } from './pages/entry';
+import { untilStored } from './pages/deviceRows';
+import { answerDialog, button, field, shown, signIn, tile } from './pages/entry';
 import { answerCard, finishQuiz, openStatements, questionCard } from './pages/runner';
 import { expectAccessible } from './support/accessibility';
 import type { Account } from './support/api';
@@ -12,7 +12,6 @@ import { seedAttempts } from './support/seedAttempts';
 async function openOn(page: Page, student: Account, bank: BankFiles, statement: Statement) {
   await seedAttempts(student, [{ wrong: [statement] }]);
   await signIn(page, student);
-  await expect(tile(page, 'My errors')).toBeEnabled();
   await tile(page, 'My errors').click();
   expect(await openStatements(page, bank)).toEqual([statement]);
 }
@@ -78,7 +77,8 @@ test.describe('on the sample', () => {
     await expect(arabic).toHaveCSS('direction', 'rtl');
     await expect(questionCard(page)).toContainText('Translation aid');
     await expect(shown(page, first!.it)).toHaveCSS('direction', 'ltr');
-    await expect.poll(async () => (await readRows(page, '/choices')).length).toBe(1);
+    await untilStored(page, '/choices', [{ language: 'ar' }]);
+    await untilStored(page, '/open/', [{ answers: { [first!.id]: false } }]);
     await page.reload();
     await expect(arabic).toBeVisible();
     await expect(answerCard(page, false)).toBeChecked();
@@ -106,7 +106,7 @@ test.describe('on the sample', () => {
     await expect(answerCard(page, false)).toBeChecked();
     await button(page, 'All questions').click();
     await expectAccessible(page);
-    await button(page.getByRole('dialog'), 'Question 30, not answered').click();
+    await answerDialog(page, 'Question 30, not answered');
     await button(page, 'Finish').last().click();
     await expect(page.getByRole('dialog')).toContainText('28 questions are blank');
     await expectAccessible(page);
@@ -116,12 +116,12 @@ test.describe('on the sample', () => {
     await expect(shown(page, /^2 of 30 answered/)).toBeVisible();
     await expectAccessible(page);
     await tile(page, 'Simulation').click();
-    await button(page.getByRole('dialog'), 'Resume').click();
+    await answerDialog(page, 'Resume');
     await expect(shown(page, '30 / 30')).toBeVisible();
     await button(page, 'Back').click();
     await button(page, 'Discard').click();
-    await button(page.getByRole('dialog'), 'Discard').click();
-    await expect.poll(() => readRows(page, '/open/')).toEqual([]);
+    await answerDialog(page, 'Discard');
+    await untilStored(page, '/open/', []);
     await expect(shown(page, 'No errors yet')).toBeVisible();
   });
 
@@ -143,13 +143,13 @@ test.describe('on the sample', () => {
     await signIn(page, student);
     await tile(page, 'Simulation').click();
     await openStatements(page, bank);
-    const runner = page.url();
+    await expect(page).toHaveURL('/app/runner');
     await page.goto('about:blank');
     await page.clock.install({ time: Date.now() + 31 * 60_000 });
-    await page.goto(runner);
+    await page.goto('/app/runner');
     await expect(shown(page, 'fail, 30 errors')).toBeVisible();
-    await expect.poll(() => readRows(page, '/open/')).toEqual([]);
-    await page.goto(runner);
+    await untilStored(page, '/open/', []);
+    await page.goto('/app/runner');
     await expect(page.getByRole('button', { name: /fail, 30 errors/ })).toHaveCount(1);
   });
 

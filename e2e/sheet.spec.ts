@@ -1,7 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 import type { Sheet } from '@quiz/core/sheets/sheet';
-import { button, field, shown, signIn, tile } from './pages/entry';
-import { distinctStatements, hit, openForm, openOwnSheet, recordByApi, searchBox, wrongCard } from './pages/sheet';
+import { untilCopied, untilStored } from './pages/deviceRows';
+import { button, enterSchoolPage, field, shown, signIn, tile } from './pages/entry';
+import { distinctStatements, hit, openForm, recordByApi, searchBox, wrongCard } from './pages/sheet';
 import { expectAccessible } from './support/accessibility';
 import type { Statement } from './support/bank';
 import { DESKTOP, goOffline, goOnline } from './support/browser';
@@ -54,6 +56,7 @@ test('a sheet entered by touch reaches the student, who practises it', async ({
   await button(page, 'Save').tap();
   await expect(shown(page, 'Saved. The student can see it now.')).toBeVisible();
   await expectAccessible(page);
+  await expect(page).toHaveURL(/saved=yes/);
   await page.goBack();
   await expect(button(page, /pass, 2 errors/)).toBeVisible();
 
@@ -69,6 +72,8 @@ test('a sheet entered by touch reaches the student, who practises it', async ({
   await expect(wrongCard(phone, byWords.id)).toContainText(bank.translation('de').get(byWords.id) ?? byWords.it);
   await button(phone, 'Practise these').tap();
   await expect(shown(phone, /^1 \/ ([3-9]|10)$/)).toBeVisible();
+  await untilStored(phone, 'seenSheets', [{}]);
+  await untilCopied(phone, student, '/sheets');
   await phone.goto('/app/school');
   await expect(tile(phone, 'Exam sheet')).toBeVisible();
   await expect(shown(phone, 'Your exam sheet has arrived')).toBeHidden();
@@ -107,7 +112,7 @@ test('two sheets entered by keyboard alone share their date', async ({
 
   await expect(shown(page, 'Saved for Giulia Rossi')).toBeVisible();
   await expect(field(page, 'Student')).toBeFocused();
-  await keyboard.type('Marco\n');
+  await keyboard.type('M\n');
   await expect(searchBox(page)).toBeFocused();
   await keyboard.press('Control+Enter');
   await expect(button(page, 'Save')).toBeFocused();
@@ -115,61 +120,62 @@ test('two sheets entered by keyboard alone share their date', async ({
   await expect(shown(page, 'Saved. The student can see it now.')).toBeVisible();
   expect(await next.api.get<Sheet[]>('/sheets')).toMatchObject([{ date: '2025-05-05', errors: 0, passed: true }]);
 
-  await signIn(phone, student);
-  await openOwnSheet(phone);
+  await enterSchoolPage(phone, student, 'Exam sheet');
   await expect(shown(phone, /^Monday,? 5 May 2025$/)).toBeVisible();
   await expect(phone.getByRole('group')).toHaveCount(2);
   await expectWrongCard(phone, first);
   await expectWrongCard(phone, second);
 });
 
-test('the student hears of a correction and a withdrawal, and keeps the sheet offline', async ({
-  page,
-  school,
-  student,
-  bank,
-}) => {
-  const missed = distinctStatements(bank, 2);
-  await signIn(page, student);
-  await openOwnSheet(page);
-  await expect(shown(page, 'Your sheet appears after your exam')).toBeVisible();
-  const flawless = await recordByApi(school, student, [], { date: '2024-01-08', category: 'AM' });
-  const sheet = await recordByApi(school, student, missed);
-  await page.reload();
-  await button(page, /^8 January 2024/).tap();
-  await expect(shown(page, 'Not a single error')).toBeVisible();
-  await expectAccessible(page);
-
-  await school.teacher.api.post(`/sheets/${flawless.id}/withdraw`, { version: 1 });
-  await page.goto('/app/school');
-  await expect(shown(page, 'Your school withdrew an exam sheet')).toBeVisible();
-  await school.teacher.api.send('PUT', `/sheets/${sheet.id}`, {
-    ...sheet,
-    errors: 5,
-    passed: false,
-    wrong: sheet.wrong.map(({ questionId, given }) => ({ questionId, given })),
-  });
-  await page.reload();
-  await expect(shown(page, 'Your school corrected your exam sheet')).toBeVisible();
-  await button(page, 'Open').tap();
-  await expect(shown(page, '3 errors are not listed')).toBeVisible();
-  await expectAccessible(page);
-
-  await goOffline(page);
-  await page.clock.setSystemTime(Date.now() + 31 * 24 * 3_600_000);
-  await page.reload();
-  await expect(shown(page, 'offline')).toBeVisible();
-  await button(page, 'Try again').tap();
-  await page.reload();
-  await expect(shown(page, 'Corrected')).toBeVisible();
-  for (const statement of missed) await expectWrongCard(page, statement);
-  await expect(button(page, 'Practise these')).toBeDisabled();
-  await goOnline(page);
-  await expect(button(page, 'Practise these')).toBeEnabled();
-});
-
 test.describe('on the sample bank', () => {
   test.use({ sampleBank: true });
+
+  test('the student hears of a correction and a withdrawal, and keeps the sheet offline', async ({
+    page,
+    school,
+    student,
+    bank,
+  }) => {
+    const missed = distinctStatements(bank, 2);
+    await enterSchoolPage(page, student, 'Exam sheet');
+    await expect(shown(page, 'Your sheet appears after your exam')).toBeVisible();
+    const flawless = await recordByApi(school, student, [], { date: '2024-01-08', category: 'AM' });
+    const sheet = await recordByApi(school, student, missed);
+    await page.reload();
+    await button(page, /^8 January 2024/).tap();
+    await expect(shown(page, 'Not a single error')).toBeVisible();
+    await expectAccessible(page);
+
+    await untilStored(page, 'seenSheets', [{ [flawless.id]: 1, [sheet.id]: 1 }]);
+    await untilCopied(page, student, '/sheets');
+    await school.teacher.api.post(`/sheets/${flawless.id}/withdraw`, { version: 1 });
+    await page.goto('/app/school');
+    await expect(shown(page, 'Your school withdrew an exam sheet')).toBeVisible();
+    await school.teacher.api.send('PUT', `/sheets/${sheet.id}`, {
+      ...sheet,
+      errors: 5,
+      passed: false,
+      wrong: sheet.wrong.map(({ questionId, given }) => ({ questionId, given })),
+    });
+    await page.reload();
+    await expect(shown(page, 'Your school corrected your exam sheet')).toBeVisible();
+    await button(page, 'Open').tap();
+    await expect(shown(page, '3 errors are not listed')).toBeVisible();
+    await expectAccessible(page);
+
+    await untilCopied(page, student, '/sheets');
+    await goOffline(page);
+    await page.clock.setSystemTime(addDays(Date.now(), 31));
+    await page.reload();
+    await expect(shown(page, 'offline')).toBeVisible();
+    await button(page, 'Try again').tap();
+    await page.reload();
+    await expect(shown(page, 'Corrected')).toBeVisible();
+    for (const statement of missed) await expectWrongCard(page, statement);
+    await expect(button(page, 'Practise these')).toBeDisabled();
+    await goOnline(page);
+    await expect(button(page, 'Practise these')).toBeEnabled();
+  });
 
   test('a date picked at 00:30 in Rome reads the same everywhere', async ({ page, openDevice, school, student }) => {
     const nights = {

@@ -1,11 +1,13 @@
 import type { Sheet } from '@quiz/core/sheets/sheet';
-import { button, field, openTab, shown, signIn, submitSignIn, tile } from './pages/entry';
+import { untilCopied, untilStored } from './pages/deviceRows';
+import { answerDialog, button, field, openTab, shown, signIn, submitSignIn, tile } from './pages/entry';
 import { distinctStatements, hit, openForm, recordByApi, searchBox, tickNumbers, wrongCard } from './pages/sheet';
 import { expectAccessible } from './support/accessibility';
 import { signInByApi } from './support/api';
 import type { Statement } from './support/bank';
 import { DESKTOP, goOffline, goOnline } from './support/browser';
 import { expect, test } from './support/fixtures';
+import { overtake } from './support/overtake';
 
 const SAVED = 'Saved. The student can see it now.';
 
@@ -38,7 +40,7 @@ test('the picker names bad numbers, and narrows by topic and figure', async ({ p
   ).toBeVisible();
 
   await button(page, 'Discard this draft').click();
-  await button(page.getByRole('dialog'), 'Discard this draft').click();
+  await answerDialog(page, 'Discard this draft');
   await button(page, 'Record a sheet').click();
   await expect(button(page, 'Check: pass, 0 errors')).toBeVisible();
 });
@@ -74,6 +76,8 @@ test.describe('on the sample bank', () => {
     await openForm(page, student);
     await field(page, 'Exam date').fill('2025-05-05');
     await tickNumbers(page, missed.slice(0, 3));
+    await untilStored(page, '/sheetDraft/', [{ entry: { errors: 3 } }]);
+    await untilCopied(page, school.teacher, '/students');
     await goOffline(page);
     await page.reload();
     await tickNumbers(page, missed.slice(3, 4));
@@ -86,6 +90,7 @@ test.describe('on the sample bank', () => {
     await goOnline(page);
     await submitSignIn(page, { username: school.teacher.username, password });
     await expect(button(page, /^(Continue|Save)$/)).toBeVisible();
+    await untilStored(page, '/sheetDraft/', [{ entry: { errors: 4 } }]);
     await page.goto('/');
     await expect(shown(page, 'Giulia Rossi · 4 errors')).toBeVisible();
     await button(page, 'Continue').click();
@@ -100,6 +105,7 @@ test.describe('on the sample bank', () => {
     await button(page, 'Save').dblclick();
     await expect(shown(page, SAVED)).toBeVisible();
     expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ date: '2025-05-05', errors: 5, version: 2 }]);
+    await untilStored(page, '/sheetDraft/', []);
     await page.goto('/');
     await expect(tile(page, 'Giulia Rossi')).toContainText('Exam 5 May 2025: fail, 5 errors');
     await expect(shown(page, 'Unfinished sheet')).toBeHidden();
@@ -160,13 +166,8 @@ test.describe('on the sample bank', () => {
     await tickNumbers(page, missed.slice(1));
     await button(page, 'Check: pass, 2 errors').click();
 
-    // The colleague saves while this teacher's request is on its way, so only the server can tell of it.
     const theirs = { studentId: student.user.id, date: '2025-05-05', passed: false, errors: 7, wrong: [], version: 1 };
-    let overtaken: Promise<unknown> | undefined;
-    await page.route(`${server.url}/sheets/${id}`, async (route) => {
-      if (route.request().method() === 'PUT') await (overtaken ??= colleague.api.send('PUT', `/sheets/${id}`, theirs));
-      await route.continue();
-    });
+    await overtake(page, `/sheets/${id}`, () => colleague.api.send('PUT', `/sheets/${id}`, theirs));
     await button(page, 'Save').click();
     await expect(shown(page, 'Paola Neri has changed this sheet meanwhile')).toBeVisible();
     expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ errors: 7 }]);
@@ -176,7 +177,7 @@ test.describe('on the sample bank', () => {
     expect(await student.api.get<Sheet[]>('/sheets')).toMatchObject([{ errors: 2, version: 3 }]);
 
     await button(page, 'Withdraw').click();
-    await button(page.getByRole('dialog'), 'Withdraw').click();
+    await answerDialog(page, 'Withdraw');
     await expect(shown(page, 'This sheet is withdrawn')).toBeVisible();
     expect(await student.api.get<Sheet[]>('/sheets')).toEqual([]);
     await tile(page, 'Corrected by Paola Neri').click();

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
-import { answerDialog, enterSchoolPage, expectPicture, pickFile } from './pages/content';
-import { button, field, shown } from './pages/entry';
+import { countFigures, untilCopied } from './pages/deviceRows';
+import { answerDialog, button, enterSchoolPage, field, openSchoolPage, shown, signIn } from './pages/entry';
+import { expectPicture, pickFile } from './pages/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { photo } from './support/pictures';
+
+test.use({ sampleBank: true });
 
 async function swipe(page: Page, fromX: number, toX: number) {
   const devTools = await page.context().newCDPSession(page);
@@ -36,7 +39,9 @@ test('a teacher orders a deck, and a student swipes through it, offline too', as
   await button(desk, 'Save').click();
   await expect(shown(desk, '1 / 3')).toBeVisible();
 
-  await enterSchoolPage(page, student, 'Phase 1 slides');
+  await signIn(page, student);
+  const bankFigures = await countFigures(page);
+  await openSchoolPage(page, 'Phase 1 slides');
   await expect(shown(page, 'Oil')).toBeVisible();
   await expectPicture(page, 'Slide 1', 802);
   await expect(button(page, 'Edit slides')).toHaveCount(0);
@@ -48,6 +53,8 @@ test('a teacher orders a deck, and a student swipes through it, offline too', as
   await swipe(page, 100, 300);
   await expect(shown(page, '1 / 3')).toBeVisible();
 
+  await untilCopied(page, student, '/slides');
+  await expect.poll(() => countFigures(page)).toBe(bankFigures + 3);
   await goOffline(page);
   await page.reload();
   await expect(shown(page, 'offline')).toBeVisible();

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { enterSchoolPage } from './pages/content';
-import { button, shown, tile } from './pages/entry';
+import { button, enterSchoolPage, shown, tile } from './pages/entry';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline } from './support/browser';
 import { expect, test } from './support/fixtures';
@@ -16,8 +15,11 @@ async function recordMp4(page: Page) {
     const pen = canvas.getContext('2d')!;
     const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/mp4' });
     const recorded = new Promise<BlobEvent>((resolve) => (recorder.ondataavailable = resolve));
+    // The event comes with the first encoded frame, which a busy machine can be slow to give.
+    let framesLeft = Infinity;
+    recorder.onstart = () => (framesLeft = 10);
     recorder.start();
-    for (let frame = 0; frame < 20; frame++) {
+    for (let frame = 0; framesLeft-- > 0; frame++) {
       pen.fillStyle = `hsl(${frame * 18} 70% 50%)`;
       pen.fillRect(0, 0, 320, 180);
       await new Promise((resolve) => setTimeout(resolve, 50));

@@ -35,21 +35,23 @@ export function relaunchApp() {
 
 /** Presses the last control of that name, which is the one in a dialog if one is open. */
 export async function press(name: string | RegExp, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(controls.at(-1)!));
+  // Found and pressed in one step: a control that is redrawn or disabled in between would ignore the press.
+  await waitFor(() => fireEvent.press(screen.getAllByRole(role, { name, disabled: false }).at(-1)!));
 }
 
 export async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitFor(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 /** Picks from a `Select`: on iOS by its dialog, on Android by the picker itself. */
 export async function choose(label: string, value: string | number) {
   if (Platform.OS === 'ios') await press(label);
-  const picker = screen.UNSAFE_getAllByType(Picker).findLast(({ props }) => props.prompt === label)!;
-  const positionOf = () => picker.props.children.findIndex((item: any) => item.props.value === value);
-  await waitFor(() => expect(positionOf()).not.toBe(-1));
-  await act(async () => picker.props.onValueChange(value, positionOf()));
+  await waitFor(() => {
+    const { props } = screen.UNSAFE_getAllByType(Picker).findLast((picker) => picker.props.prompt === label)!;
+    const position = props.children.findIndex((item: any) => item.props.value === value);
+    expect(position).not.toBe(-1);
+    act(() => props.onValueChange(value, position));
+  });
   if (Platform.OS === 'ios') await press('Done');
 }
 
@@ -64,6 +66,24 @@ export function setOnline(online: boolean) {
   act(() => phone.setOnline(online));
 }
 
-export function storedQuiz(): OpenQuiz {
-  return JSON.parse([...storage.rows].find(([key]) => key.includes('/open/'))![1]);
+/** What the phone holds under keys that contain `part`. The app stores a change only after drawing it. */
+export function storedValues(part: string) {
+  return [...storage.rows].filter(([key]) => key.includes(part)).map(([, json]) => JSON.parse(json));
+}
+
+export async function storedQuiz(): Promise<OpenQuiz> {
+  await waitFor(() => expect(storedValues('/open/')).toHaveLength(1));
+  return storedValues('/open/')[0];
+}
+
+/** Counts, because a failed match on the element itself would print its whole tree at every try. */
+export function untilGone(text: string | RegExp) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export async function signOut() {
+  await press('Profile', 'tab');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
 }

@@ -1,4 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { History, type HistoryEntry } from '@quiz/core/history/History';
+import type { Account } from '../support/api';
+
+// The app draws a change first and stores it afterwards, so a test waits for the row before it reloads.
 
 /** The rows that the app has stored in the browser, for keys that contain `part`. */
 export function readRows(page: Page, part: string): Promise<[key: string, value: string][]> {
@@ -7,12 +11,13 @@ export function readRows(page: Page, part: string): Promise<[key: string, value:
       new Promise<[string, string][]>((resolve) => {
         const opening = indexedDB.open('driving-theory-quiz');
         opening.onsuccess = (): void => {
-          const reading = opening.result.transaction('rows');
-          const [keys, values] = [reading.objectStore('rows').getAllKeys(), reading.objectStore('rows').getAll()];
-          reading.oncomplete = (): void => {
+          const table = opening.result.transaction('rows').objectStore('rows');
+          const listing = table.getAllKeys();
+          listing.onsuccess = (): void => {
+            const keys = listing.result.map(String).filter((key) => key.includes(wanted));
+            const reads = keys.map((key) => ({ key, read: table.get(key) }));
+            table.transaction.oncomplete = (): void => resolve(reads.map(({ key, read }) => [key, read.result]));
             opening.result.close();
-            const rows = keys.result.map((key, n): [string, string] => [String(key), values.result[n]]);
-            resolve(rows.filter(([key]) => key.includes(wanted)));
           };
         };
       }),
@@ -20,11 +25,38 @@ export function readRows(page: Page, part: string): Promise<[key: string, value:
   );
 }
 
+export async function readValues<Value>(page: Page, part: string): Promise<Value[]> {
+  return (await readRows(page, part)).map(([, json]) => JSON.parse(json));
+}
+
+/** Waits until there is one row for each of `values`, and it has at least those fields. */
+export async function untilStored(page: Page, part: string, values: object[]): Promise<void> {
+  await expect.poll(() => readValues(page, part), `the rows of ${part}`).toMatchObject(values);
+}
+
 /** The reply to a read as the app would show it offline, or null. */
-export async function readCopy(page: Page, path: string): Promise<unknown> {
+async function readCopy(page: Page, path: string): Promise<unknown> {
   const rows = new Map(await readRows(page, `/copy${path}`));
-  const pieceKeys: string[] = JSON.parse([...rows].find(([key]) => !key.includes('#'))?.[1] ?? '[]');
+  const head = [...rows].find(([key]) => key.replace(/\?limit=\d+$/, '').endsWith(`/copy${path}`));
+  const pieceKeys: string[] = JSON.parse(head?.[1] ?? '[]');
   return JSON.parse(pieceKeys.map((key) => rows.get(key)).join('') || 'null');
+}
+
+/** Waits until the device holds what the server now answers to these reads. */
+export async function untilCopied(page: Page, { api }: Account, ...paths: string[]): Promise<void> {
+  for (const path of paths) {
+    await expect.poll(() => readCopy(page, path), `the copy of ${path}`).toEqual(await api.get(path));
+  }
+}
+
+export async function countAttempts(page: Page): Promise<{ stored: number; unsent: number }> {
+  const history = new History();
+  for (const entry of await readValues<HistoryEntry>(page, '/history/')) history.add(entry);
+  return { stored: history.attempts.size, unsent: history.unsynced.size };
+}
+
+export function countFigures(page: Page): Promise<number> {
+  return page.evaluate(async () => (await (await caches.open('figures')).keys()).length);
 }
 
 /** Deletes rows behind the app's back, as a browser short of space may. */

@@ -1,9 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Credentials } from '../support/api';
 
-/** The first sign-in downloads the bank. */
-const DOWNLOAD = { timeout: 45_000 };
-
 /** Pages under the one in view stay in the document, so text is looked for among what can be seen. */
 export function shown(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -26,8 +23,17 @@ export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
+export async function answerDialog(page: Page, answer: string): Promise<void> {
+  await button(page.getByRole('dialog'), answer).click();
+}
+
+export async function openSchoolPage(page: Page, title: string): Promise<void> {
+  await openTab(page, 'School');
+  await tile(page, title).click();
+}
+
 export async function expectHome(page: Page): Promise<void> {
-  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible(DOWNLOAD);
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 }
 
 export async function submitSignIn(page: Page, { username, password }: Credentials): Promise<void> {
@@ -42,6 +48,11 @@ export async function signIn(page: Page, credentials: Credentials): Promise<void
   await expectHome(page);
 }
 
+export async function enterSchoolPage(page: Page, credentials: Credentials, title: string): Promise<void> {
+  await signIn(page, credentials);
+  await openSchoolPage(page, title);
+}
+
 export async function submitJoin(page: Page, code: string, credentials: Credentials, category = 'B'): Promise<void> {
   await field(page, 'Invite code').fill(code);
   await field(page, 'Category').selectOption(category);
@@ -54,6 +65,6 @@ export async function submitJoin(page: Page, code: string, credentials: Credenti
 export async function signOut(page: Page): Promise<void> {
   await openTab(page, 'Profile');
   await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await answerDialog(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
 }

@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { OpenQuiz } from '@quiz/core/quiz/openQuiz';
 import type { BankFiles, Statement } from '../support/bank';
-import { readRows } from './deviceRows';
-import { button, shown } from './entry';
+import { readValues, untilStored } from './deviceRows';
+import { answerDialog, button, shown } from './entry';
 
 export function questionCard(page: Page): Locator {
   return page.getByRole('group', { name: 'Question', exact: true });
@@ -15,9 +15,9 @@ export function answerCard(page: Page, answer: boolean): Locator {
 /** The open quiz's statements. The same words can be true or false by their figure, so ids come from the device. */
 export async function openStatements(page: Page, bank: BankFiles): Promise<Statement[]> {
   await expect(questionCard(page)).toBeVisible();
-  await expect.poll(async () => (await readRows(page, '/open/')).length).toBe(1);
-  const quiz: OpenQuiz = JSON.parse((await readRows(page, '/open/'))[0]?.[1] ?? '');
-  return quiz.questionIds.map((id) => bank.statement(id));
+  await untilStored(page, '/open/', [{}]);
+  const quizzes = await readValues<OpenQuiz>(page, '/open/');
+  return quizzes.flatMap(({ questionIds }) => questionIds.map((id) => bank.statement(id)));
 }
 
 /** Answers the whole quiz from its first question, the first `wrong` of them wrongly. Gives the statements. */
@@ -36,6 +36,7 @@ export async function answerAll(page: Page, bank: BankFiles, wrong = 0): Promise
 
 export async function finishQuiz(page: Page): Promise<void> {
   await button(page, 'Finish').first().click();
-  await button(page.getByRole('dialog'), 'Finish').click();
+  await answerDialog(page, 'Finish');
   await expect(shown(page, 'Results')).toBeVisible();
+  await untilStored(page, '/open/', []);
 }

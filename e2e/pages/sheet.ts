@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Sheet } from '@quiz/core/sheets/sheet';
 import type { Account, School } from '../support/api';
 import type { BankFiles, Statement } from '../support/bank';
-import { button, field, openTab, tile } from './entry';
+import { button, field, tile } from './entry';
 
 /** Category B statements with a figure and with words that no other statement has, from all over the bank. */
 export function distinctStatements(bank: BankFiles, count: number): Statement[] {
@@ -42,9 +42,4 @@ export async function tickNumbers(page: Page, statements: Statement[]): Promise<
   await searchBox(page).fill(statements.map(({ id }) => id).join(' '));
   await searchBox(page).press('Enter');
   for (const { id } of statements) await expect(wrongCard(page, id)).toBeVisible();
-}
-
-export async function openOwnSheet(page: Page): Promise<void> {
-  await openTab(page, 'School');
-  await tile(page, 'Exam sheet').click();
 }

@@ -30,12 +30,19 @@ export async function untilInstalled(page: Page): Promise<void> {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }
 
+async function setOffline(page: Page, offline: boolean): Promise<void> {
+  await page.context().setOffline(offline);
+  // A real change of network fires this event. The emulated one does so only if Chromium had measured the link.
+  for (const tab of page.context().pages())
+    await tab.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
+}
+
 /** Airplane mode for the page's whole device, service worker included. */
 export async function goOffline(page: Page): Promise<void> {
   await untilInstalled(page);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
 }
 
 export async function goOnline(page: Page): Promise<void> {
-  await page.context().setOffline(false);
+  await setOffline(page, false);
 }

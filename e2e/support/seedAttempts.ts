@@ -3,6 +3,7 @@ import type { BankManifest } from '@quiz/core/bank/manifest';
 import { inChunksOf } from '@quiz/core/collections';
 import type { AnsweredCard, AttemptMode } from '@quiz/core/quiz/attempt';
 import { MAX_ATTEMPTS_PER_SYNC, type SyncReply } from '@quiz/core/sync/protocol';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Account } from './api';
 import type { Statement } from './bank';
 
@@ -12,8 +13,6 @@ export interface SeededCard {
   right?: readonly Statement[];
 }
 
-const HOUR_MS = 3_600_000;
-
 /** Puts finished attempts on the server, an hour apart and oldest first, as if another device had sent them. */
 export async function seedAttempts({ api }: Account, cards: readonly SeededCard[]): Promise<void> {
   const { bankVersion } = await api.get<BankManifest>('/bank');
@@ -22,7 +21,7 @@ export async function seedAttempts({ api }: Account, cards: readonly SeededCard[
       ...wrong.map(({ id, correct }) => [id, !correct]),
       ...right.map(({ id, correct }) => [id, correct]),
     ];
-    const startedAt = Date.now() - (cards.length - n) * HOUR_MS;
+    const startedAt = Date.now() - (cards.length - n) * millisecondsInHour;
     return {
       id: randomUUID(),
       mode,
@@ -30,7 +29,7 @@ export async function seedAttempts({ api }: Account, cards: readonly SeededCard[
       questionIds: [...wrong, ...right].map(({ id }) => id),
       answers: Object.fromEntries(answers),
       startedAt: new Date(startedAt).toISOString(),
-      finishedAt: new Date(startedAt + HOUR_MS / 4).toISOString(),
+      finishedAt: new Date(startedAt + millisecondsInHour / 4).toISOString(),
     };
   });
   for (const batch of inChunksOf(MAX_ATTEMPTS_PER_SYNC, attempts)) {

@@ -1,8 +1,9 @@
 import type { DrivingSlot, TheorySession } from '@quiz/core/bookings/records';
+import { addHours } from 'date-fns/addHours';
 import type { Account, School } from './api';
 
 export function hoursAhead(hours: number): string {
-  return new Date(Date.now() + hours * 3_600_000).toISOString();
+  return addHours(Date.now(), hours).toISOString();
 }
 
 async function publish<Made extends { id: string }>(

@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { addSession, addSlot, hoursAhead } from '../../../e2e/support/timetable';
 import { SAMPLE_BANK_DIR } from '../../../scripts/lib/paths';
 import { notificationCentre as centre } from '../../testing/fakes/notifications';
-import { launchApp, press, relaunchApp, signIn, type, withServer } from '../../testing/phoneApp';
+import { launchApp, press, relaunchApp, signIn, signOut, type, untilGone, withServer } from '../../testing/phoneApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 
-const DAY_MS = 86_400_000;
 const world = withServer(SAMPLE_BANK_DIR);
-const reminderTimes = () => centre.scheduled.map(({ date }) => new Date(date + DAY_MS).toISOString());
+const reminderTimes = () => centre.scheduled.map(({ date }) => new Date(date + millisecondsInDay).toISOString());
 const expectRemindersFor = (...starts: string[]) => waitFor(() => expect(reminderTimes()).toEqual(starts));
 
 beforeEach(centre.reset);
@@ -50,10 +50,7 @@ test("reminders follow the school's changes from the Quiz tab, and end at sign-o
   act(() => centre.listeners.forEach((receive) => receive()));
   await expectRemindersFor(startsAt, lesson.startsAt);
 
-  await press('Profile', 'tab');
-  await press('Sign out');
-  await screen.findByText('Sign out?');
-  await press('Sign out');
+  await signOut();
   await waitFor(() => expect([centre.scheduled, centre.shown]).toEqual([[], []]));
 });
 
@@ -78,8 +75,10 @@ test('with permission refused, reminders show in the app and the student is not 
   await screen.findByText('Driving lesson coming up');
   await waitFor(() => expect(centre.prompts).toBe(1));
   relaunchApp();
+  // Until the bookings are read, the news on show could be that of the nearer lesson.
+  await screen.findByText('Driving lesson coming up');
   await press('Close');
-  await waitFor(() => expect(screen.queryByText('Driving lesson booked')).toBeNull());
+  await untilGone('Driving lesson booked');
   expect(screen.getByText('Driving lesson coming up')).toBeTruthy();
   expect(centre).toMatchObject({ prompts: 1, scheduled: [], shown: [] });
 });
