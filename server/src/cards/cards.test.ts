@@ -4,16 +4,15 @@ import { importBank } from '../bank/importBank';
 import { SAMPLE_BANK_DIR } from '../bank/sampleBank';
 import { writeChangedBank } from '../bank/testing/bankFolder';
 import { newCard } from '../publishing/testing/content';
-import { withSchool } from '../publishing/testing/school';
+import { withSchool } from '../testing/school';
 
-let server, school, teacher, student;
-withSchool((setting) => ({ server, school, teacher, student } = setting));
+let server, school, teacher, student, classmate;
+withSchool((setting) => ({ server, school, teacher, student, classmate } = setting));
 
 const save = (card) => server.call(teacher, 'POST /cards', card);
 const cardsOf = async (person, query = '') => (await server.call(person, `GET /cards${query}`)).json();
 
 test('a student gets the card, and learns of nobody else on it', async () => {
-  const classmate = await school.addStudent();
   const card = await newCard(server, student, classmate);
   const saved = (await save(card)).json();
   expect(saved.assignedTo.sort()).toEqual([student.id, classmate.id].sort());
@@ -22,7 +21,6 @@ test('a student gets the card, and learns of nobody else on it', async () => {
 });
 
 test('an edit takes the card from one student and gives it to another', async () => {
-  const classmate = await school.addStudent();
   const saved = (await save(await newCard(server, student))).json();
   await save({ ...saved, basedOn: saved.version, title: ' Sorpasso ', assignedTo: [classmate.id] });
   expect(await cardsOf(student)).toEqual([]);

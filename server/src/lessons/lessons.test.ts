@@ -1,7 +1,7 @@
 import { PICTURE_MARK } from '@quiz/core/lessons/lesson';
 import { expect, test } from 'vitest';
 import { newLesson, upload } from '../publishing/testing/content';
-import { withSchool } from '../publishing/testing/school';
+import { withSchool } from '../testing/school';
 
 let server, teacher, student;
 withSchool((setting) => ({ server, teacher, student } = setting));

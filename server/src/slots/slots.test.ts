@@ -1,23 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { HOUR_MS } from '../durations';
-import { startTestServer } from '../testing/server';
+import { withSchool } from '../testing/school';
 import { addSession, addSlot, countOutcomes, hoursAhead, inboxOf, outcome } from '../testing/timetable';
 
 let server, school, teacher, anna, luca;
+withSchool((setting) => ({ server, school, teacher, student: anna, classmate: luca } = setting), {
+  bank: false,
+  at: '2027-03-20T08:00:00Z',
+});
 
 const call = async (...args) => outcome(await server.call(...args));
 const read = async (reader, path) => (await server.call(reader, `GET ${path}`)).json();
-
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.set('2027-03-20T08:00:00Z');
-  school = await server.addSchool();
-  teacher = school.teacher;
-  anna = await school.addStudent({ displayName: 'Anna' });
-  luca = await school.addStudent();
-});
 
 test('check 9: a lesson 20 hours away stays booked, unless a teacher cancels it', async () => {
   const { id } = await addSlot(server, teacher, 20, anna);

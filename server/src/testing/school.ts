@@ -1,23 +1,38 @@
-import { afterEach, beforeEach } from 'vitest';
-import { ensureBank } from '../../bank/importBank';
-import type { Person, TestSchool } from '../../testing/people';
-import { startTestServer, type TestServer } from '../../testing/server';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { ensureBank } from '../bank/importBank';
+import type { Person, TestSchool } from './people';
+import { startTestServer, type TestServer } from './server';
 
 interface Setting {
   server: TestServer;
   school: TestSchool;
   teacher: Person;
+  /** Called Anna. */
   student: Person;
+  /** Called Luca. */
+  classmate: Person;
 }
 
-/** Gives each test of the file a server with the sample bank and one school. */
-export function withSchool(receive: (setting: Setting) => void): void {
+interface Options {
+  /** Whether the server holds the sample bank. */
+  bank?: boolean;
+  /** The instant at which each test starts. */
+  at?: string;
+}
+
+/** Gives each test of the file a school of its own, on a server that they share. */
+export function withSchool(receive: (setting: Setting) => void, { bank = true, at }: Options = {}): void {
   let server: TestServer;
-  beforeEach(async () => {
+  beforeAll(async () => {
     server = await startTestServer();
-    await ensureBank(server.context);
-    const school = await server.addSchool();
-    receive({ server, school, teacher: school.teacher, student: await school.addStudent() });
+    if (bank) await ensureBank(server.context);
   });
-  afterEach(() => server.close());
+  afterAll(() => server.close());
+  beforeEach(async () => {
+    server.clock.set(at ?? Date.now());
+    const school = await server.addSchool();
+    const student = await school.addStudent({ displayName: 'Anna' });
+    const classmate = await school.addStudent({ displayName: 'Luca' });
+    receive({ server, school, teacher: school.teacher, student, classmate });
+  });
 }

@@ -1,11 +1,12 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { hashOfImageKey } from '@quiz/core/bank/manifest';
 import { MAX_UPLOAD_BYTES, UPLOAD_KEY_ENDING } from '@quiz/core/uploads/upload';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { contentHash } from '../media/contentHash';
+import { mediaPath } from '../media/files';
 import { newLesson, newPicture, upload } from '../publishing/testing/content';
-import { withSchool } from '../publishing/testing/school';
+import { withSchool } from '../testing/school';
 import { MAX_SCHOOL_BYTES, UNUSED_LIFETIME_MS } from './store';
 
 let server, teacher, student;
@@ -14,6 +15,10 @@ withSchool((setting) => ({ server, teacher, student } = setting));
 const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
 const files = async () =>
   (await readdir(server.context.settings.mediaDir)).filter((name) => name.endsWith(UPLOAD_KEY_ENDING)).sort();
+
+afterEach(async () => {
+  for (const key of await files()) await rm(mediaPath(server.context.settings, key));
+});
 
 test('a phone photo is turned upright, scaled down and stripped of its location', async () => {
   const photo = await blank(4032, 3024)

@@ -1,12 +1,13 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { hasMedia } from '../media/files';
 import { loadVideoOf, mp4Of, newPicture } from '../publishing/testing/content';
-import { withSchool } from '../publishing/testing/school';
+import { withSchool } from '../testing/school';
 import { removeVideo } from './store';
 import { TICKET_LIFETIME_MS } from './tickets';
 
 let server, student;
 withSchool((setting) => ({ server, student } = setting));
+afterEach(() => removeVideo(server.context));
 
 const read = async (path) => (await server.call(student, `GET ${path}`)).json();
 const statusOf = async (path) => (await server.call(null, `GET ${path}`)).statusCode;

@@ -20,7 +20,7 @@ export async function upload(server: TestServer, teacher: Person, picture?: Buff
 
 export async function newCard(server: TestServer, ...students: Person[]) {
   const { questions } = await catalogOf(server.context).current();
-  const questionIds = [...questions.keys()].slice(0, 3);
+  const questionIds = [...questions.values()].flatMap(({ id, retired }) => (retired ? [] : id)).slice(0, 3);
   return { id: randomUUID(), title: 'Precedenze', questionIds, assignedTo: students.map(({ id }) => id) };
 }
 
