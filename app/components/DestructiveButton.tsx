@@ -1,7 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { ActionConfirmation } from './ActionConfirmation';
 import { Button } from './Button';
-import { Confirmation } from './Confirmation';
-import { FailureNotice } from './FailureNotice';
 import type { Action } from '../hooks/useAction';
 import { useTranslation } from '../hooks/useTranslation';
 
@@ -11,7 +10,7 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   action: Action<void>;
 }
 
-/** Asks first. The dialog stays open with the reason if the action fails. */
+/** Asks first. */
 export function DestructiveButton({ question, consequence, action, ...button }: Props): ReactNode {
   const t = useTranslation();
   const [asking, setAsking] = useState(false);
@@ -20,21 +19,16 @@ export function DestructiveButton({ question, consequence, action, ...button }: 
     <>
       <Button look="quiet" {...button} onPress={() => setAsking(true)} />
       {asking ? (
-        <Confirmation
+        <ActionConfirmation
           icon="trash-outline"
           tone="danger"
           title={question}
           message={consequence}
-          confirm={{
-            label: button.label,
-            busy: action.busy,
-            onPress: () => void action.run().then((ok) => ok && close()),
-          }}
+          label={button.label}
+          action={action}
           other={{ label: t('common.keep'), onPress: close }}
           onClose={close}
-        >
-          <FailureNotice failure={action.failure} />
-        </Confirmation>
+        />
       ) : null}
     </>
   );

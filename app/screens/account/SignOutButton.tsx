@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
+import { ActionConfirmation } from '../../components/ActionConfirmation';
 import { Button } from '../../components/Button';
-import { Confirmation } from '../../components/Confirmation';
-import { FailureNotice } from '../../components/FailureNotice';
 import { useDesk } from '../../context/DeskContext';
 import { useAction } from '../../hooks/useAction';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -23,16 +22,15 @@ export function SignOutButton(): ReactNode {
         onPress={() => void ask.run()}
       />
       {unsent === null ? null : (
-        <Confirmation
+        <ActionConfirmation
           tone="danger"
           icon="log-out-outline"
           title={t('signOut.title')}
           message={unsent > 0 ? t('signOut.unsent', { count: unsent }) : t('signOut.message')}
-          confirm={{ label: t('signOut.submit'), busy: signOut.busy, onPress: () => void signOut.run() }}
+          label={t('signOut.submit')}
+          action={signOut}
           onClose={() => setUnsent(null)}
-        >
-          <FailureNotice failure={signOut.failure} />
-        </Confirmation>
+        />
       )}
     </>
   );

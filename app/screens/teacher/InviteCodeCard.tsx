@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { School } from '@quiz/core/accounts/replies';
+import { ActionConfirmation } from '../../components/ActionConfirmation';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Confirmation } from '../../components/Confirmation';
-import { FailureNotice } from '../../components/FailureNotice';
 import { ServerDataState } from '../../components/ServerDataState';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServerData } from '../../hooks/useServerData';
@@ -16,7 +15,6 @@ export function InviteCodeCard(): ReactNode {
   const school = useServerData<School>('/school');
   const replacement = useServerAction((api) => api.call('POST', '/school/invite-code'));
   const [asking, setAsking] = useState(false);
-  const replace = async (): Promise<void> => setAsking(!(await replacement.run()));
   return (
     <Card>
       <AppText kind="section" level={2}>
@@ -34,15 +32,14 @@ export function InviteCodeCard(): ReactNode {
         onPress={() => setAsking(true)}
       />
       {asking ? (
-        <Confirmation
+        <ActionConfirmation
           icon="refresh-outline"
           title={t('invite.replaceTitle')}
           message={t('invite.replaceMessage')}
-          confirm={{ label: t('invite.confirm'), busy: replacement.busy, onPress: () => void replace() }}
+          label={t('invite.confirm')}
+          action={replacement}
           onClose={() => setAsking(false)}
-        >
-          <FailureNotice failure={replacement.failure} />
-        </Confirmation>
+        />
       ) : null}
     </Card>
   );
