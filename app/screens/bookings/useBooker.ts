@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { usePastDoubleTap } from '../../hooks/usePastDoubleTap';
 import { useServerAction } from '../../hooks/useServerAction';
 import type { Failure } from '../../services/api/failure';
 
@@ -6,7 +7,7 @@ export type BookingStep = 'book' | 'cancel';
 
 export interface Booker {
   take(step: BookingStep, id: string): void;
-  /** The record whose request is under way. */
+  /** The record whose request is under way, or was only just answered. */
   busyWith: string | null;
   /** The last step, once the server has accepted it. */
   done: BookingStep | null;
@@ -20,9 +21,11 @@ export function useBooker(path: '/sessions' | '/slots'): Booker {
     setLast(request);
     return api.call('POST', `${path}/${request.id}/${request.step}`);
   });
+  // A quick reply puts Cancel, or the next slot's Book, under the finger.
+  const settled = usePastDoubleTap(last) && !busy;
   return {
     take: (step, id) => void run({ step, id }),
-    busyWith: busy && last ? last.id : null,
+    busyWith: last && !settled ? last.id : null,
     done: !busy && !failure && last ? last.step : null,
     failure,
   };

@@ -9,6 +9,7 @@ import { FailureNotice } from '../../../components/FailureNotice';
 import { Page } from '../../../components/page/Page';
 import { space } from '../../../constants/theme';
 import { useEdition } from '../../../context/DeskContext';
+import { usePastDoubleTap } from '../../../hooks/usePastDoubleTap';
 import { useServerAction } from '../../../hooks/useServerAction';
 import { useSheetForm } from '../../../hooks/useSheetForm';
 import { useSheetOpener } from '../../../hooks/useSheetOpener';
@@ -19,9 +20,6 @@ import { WrongLine } from '../WrongLine';
 import { DraftPage, type DraftProps } from './DraftPage';
 import { focusIn } from './focusIn';
 import { FormNotices } from './FormNotices';
-
-/** Save lies where the button to this page was, so it waits out the second half of a double tap. */
-const DOUBLE_TAP_MS = 350;
 
 /** What follows the saving: the saved sheet, or the next student's form. */
 type Sequel = 'show' | 'next';
@@ -41,12 +39,9 @@ function PreviewPage({ draft }: DraftProps): ReactNode {
   const saving = useServerAction((api, version: number | undefined) => sendSheet(api, entry, bankVersion, version));
   const [doubt, setDoubt] = useState<{ about: 'fail' | 'replace'; sequel: Sequel; version?: number } | null>(null);
   const buttons = useRef<View>(null);
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    if (armed) return focusIn(buttons.current, 'button');
-    const waiting = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(waiting);
-  }, [armed]);
+  // Save lies where the button to this page was.
+  const armed = usePastDoubleTap();
+  useEffect(() => (armed ? focusIn(buttons.current, 'button') : undefined), [armed]);
 
   async function save(sequel: Sequel, version = draft.original?.version): Promise<void> {
     setDoubt(null);
