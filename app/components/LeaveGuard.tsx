@@ -10,7 +10,7 @@ interface Props {
   onBack?: () => void;
 }
 
-/** Asks before unsaved work is left. To leave after a save, go back from an effect, once `unsaved` is false. */
+/** Asks before unsaved work is left. To leave after a save, see `useLeavingAction`. */
 export function LeaveGuard({ unsaved, onBack }: Props): ReactNode {
   const t = useTranslation();
   const navigation = useNavigation();

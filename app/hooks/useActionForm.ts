@@ -15,14 +15,18 @@ export function useActionForm<Values extends FieldValues>(
   schema: AnyObjectSchema,
   defaultValues: DefaultValues<Values>,
   action: Action<Values>,
+  /** The stored record's values. When they change, the fields that the user has left alone follow them. */
+  values?: Values,
 ): ActionForm<Values> {
   const { control, handleSubmit, setFocus } = useForm<Values>({
     resolver: yupResolver(schema) as Resolver<Values>,
     defaultValues,
+    values,
+    resetOptions: { keepDirtyValues: true },
   });
   return {
     control,
-    submit: () => void handleSubmit((values) => action.run(values))(),
+    submit: () => void handleSubmit((typed) => action.run(typed))(),
     leadsTo: (name) => ({ returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(name) }),
   };
 }

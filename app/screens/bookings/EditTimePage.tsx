@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { hasStarted } from '@quiz/core/bookings/rules';
-import type { Published } from '@quiz/core/bookings/timeForm';
+import type { StoredTime } from '@quiz/core/bookings/timeForm';
 import type { Booking } from '@quiz/core/notifications/notices';
 import { AppText } from '../../components/AppText';
 import { DestructiveButton } from '../../components/DestructiveButton';
 import { Page } from '../../components/page/Page';
 import { Section } from '../../components/Section';
 import { ServerDataState } from '../../components/ServerDataState';
+import { useLeavingAction } from '../../hooks/useLeavingAction';
 import { useNow } from '../../hooks/useNow';
 import { useServerData } from '../../hooks/useServerData';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -14,7 +15,6 @@ import { useRouteParams } from '../../navigation/useRouteParams';
 import { BookedStudent, type StudentBooking } from './BookedStudent';
 import { TimeForm } from './TimeForm';
 import { TimeRow } from './TimeRow';
-import { useLeavingAction } from './useLeavingAction';
 
 interface Props<Item> {
   kind: Booking['kind'];
@@ -23,7 +23,7 @@ interface Props<Item> {
 }
 
 /** One session or slot for a teacher: who booked it, its form until it starts, and its removal. */
-export function EditTimePage<Item extends Published>({ kind, noteOf, bookingsOf }: Props<Item>): ReactNode {
+export function EditTimePage<Item extends StoredTime>({ kind, noteOf, bookingsOf }: Props<Item>): ReactNode {
   const t = useTranslation();
   const now = useNow();
   const { id } = useRouteParams<'EditSession' | 'EditSlot'>();
@@ -44,13 +44,9 @@ export function EditTimePage<Item extends Published>({ kind, noteOf, bookingsOf 
               <BookedStudent key={booking.studentId} {...booking} offline={offline} />
             ))}
           </Section>
-          {hasStarted(record.startsAt, now) ? null : (
+          {hasStarted(record.startsAt, now) || remove.done ? null : (
             <Section title={t('common.edit')}>
-              {/* The key starts the form afresh when the server's record replaces an older copy. */}
-              <TimeForm
-                key={[record.startsAt, record.durationMin, record.capacity].join()}
-                {...{ kind, record, offline }}
-              />
+              <TimeForm {...{ kind, record, offline }} />
             </Section>
           )}
           <DestructiveButton

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { CAPACITY, DURATION_MIN, YEARS_AHEAD } from '@quiz/core/bookings/schemas';
 import {
   SKIPPED_TIME,
   timeFormSchema,
   toFormValues,
   toRequest,
-  type Published,
+  type StoredTime,
   type TimeFormValues,
 } from '@quiz/core/bookings/timeForm';
 import { wallTimeOf } from '@quiz/core/bookings/wallTime';
@@ -16,15 +16,16 @@ import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormField } from '../../components/form/FormField';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { useDesk, useUser } from '../../context/DeskContext';
 import { useActionForm } from '../../hooks/useActionForm';
+import { useLeavingAction } from '../../hooks/useLeavingAction';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useLeavingAction } from './useLeavingAction';
 
 interface Props {
   kind: Booking['kind'];
   /** Left out, the form makes a new record. */
-  record?: Published;
+  record?: StoredTime;
   offline: boolean;
 }
 
@@ -34,17 +35,16 @@ export function TimeForm({ kind, record, offline }: Props): ReactNode {
   const { device } = useDesk();
   const { timeZone } = useUser();
   const [newId] = useState(device.newId);
-  const save = useLeavingAction((api, values: TimeFormValues) => {
-    const request = toRequest(values, timeZone, record);
+  const save = useLeavingAction((api, typed: TimeFormValues) => {
+    const request = toRequest(typed, timeZone, record);
     return record
       ? api.call('PUT', `/${kind}s/${record.id}`, request)
       : api.call('POST', `/${kind}s`, { ...request, id: newId });
   });
-  const { control, submit } = useActionForm(
-    timeFormSchema(kind, timeZone, device.now),
-    toFormValues(kind, timeZone, device.now(), record),
-    save,
-  );
+  const values = toFormValues(kind, timeZone, device.now(), record);
+  const schema = timeFormSchema(kind, timeZone, device.now);
+  const { control, submit } = useActionForm(schema, values, save, record && values);
+  const { dirtyFields } = useFormState({ control });
   const date = useController({ control, name: 'date', rules: { deps: 'time' } });
   const time = useController({ control, name: 'time' });
   const timeFault = time.fieldState.error;
@@ -86,6 +86,7 @@ export function TimeForm({ kind, record, offline }: Props): ReactNode {
       ) : null}
       <FailureNotice failure={save.failure} />
       <Button label={t('common.save')} busy={save.busy} disabled={offline} onPress={submit} />
+      <LeaveGuard unsaved={Object.values(dirtyFields).some(Boolean) && !save.done} />
     </>
   );
 }

@@ -1,32 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { ResetCode } from '@quiz/core/accounts/replies';
 import type { User } from '@quiz/core/accounts/user';
+import { ActionConfirmation } from '../../components/ActionConfirmation';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Confirmation } from '../../components/Confirmation';
 import { Dialog } from '../../components/Dialog';
 import { FailureNotice } from '../../components/FailureNotice';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useDesk } from '../../context/DeskContext';
 import { useAction } from '../../hooks/useAction';
-import { useServerAction } from '../../hooks/useServerAction';
+import { useLeavingAction } from '../../hooks/useLeavingAction';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SpelledCode } from './SpelledCode';
 
 export function StudentAccount({ student, offline }: { student: User; offline: boolean }): ReactNode {
   const t = useTranslation();
-  const navigation = useNavigation();
   const { api } = useDesk();
   const { id, displayName: name, username } = student;
   const [reset, setReset] = useState<ResetCode | null>(null);
   const [removing, setRemoving] = useState(false);
   const issuing = useAction(async () => setReset(await api.call<ResetCode>('POST', `/students/${id}/reset-code`)));
-  const removal = useServerAction(async () => {
-    await api.call('DELETE', `/students/${id}`);
-    navigation.goBack();
-  });
+  const removal = useLeavingAction(() => api.call('DELETE', `/students/${id}`));
   return (
     <Section title={t('profile.account')}>
       <Row
@@ -57,16 +52,15 @@ export function StudentAccount({ student, offline }: { student: User; offline: b
         </Dialog>
       ) : null}
       {removing ? (
-        <Confirmation
+        <ActionConfirmation
           tone="danger"
           icon="trash-outline"
           title={t('student.removeTitle', { name })}
           message={t('student.removeMessage')}
-          confirm={{ label: t('common.remove'), busy: removal.busy, onPress: () => void removal.run() }}
+          label={t('common.remove')}
+          action={removal}
           onClose={() => setRemoving(false)}
-        >
-          <FailureNotice failure={removal.failure} />
-        </Confirmation>
+        />
       ) : null}
     </Section>
   );

@@ -7,7 +7,7 @@ import { instantOf, isSameWallTime, wallTimeOf, type WallTime } from './wallTime
 
 type Kind = Booking['kind'];
 
-export interface Published extends Timed {
+export interface StoredTime extends Timed {
   id: string;
   /** Sessions only. */
   capacity?: number;
@@ -23,7 +23,7 @@ export const SKIPPED_TIME = 'skippedTime';
 
 const USUAL = { session: { time: '18:00', durationMin: 60, capacity: 20 }, slot: { time: '09:00', durationMin: 60 } };
 
-export function toFormValues(kind: Kind, timeZone: string, now: number, record?: Published): TimeFormValues {
+export function toFormValues(kind: Kind, timeZone: string, now: number, record?: StoredTime): TimeFormValues {
   if (!record) return { date: wallTimeOf(now + millisecondsInDay, timeZone).date, ...USUAL[kind] };
   return { ...wallTimeOf(record.startsAt, timeZone), durationMin: record.durationMin, capacity: record.capacity };
 }
@@ -45,7 +45,7 @@ export function timeFormSchema(kind: Kind, timeZone: string, now: () => number):
 }
 
 /** For values that have passed the schema. A start that was left alone is kept, even in the hour that comes twice. */
-export function toRequest(values: TimeFormValues, timeZone: string, record?: Published): Omit<Published, 'id'> {
+export function toRequest(values: TimeFormValues, timeZone: string, record?: StoredTime): Omit<StoredTime, 'id'> {
   const kept = record && isSameWallTime(wallTimeOf(record.startsAt, timeZone), values);
   const startsAt = kept ? record.startsAt : new Date(instantOf(values, timeZone) ?? NaN).toISOString();
   return { startsAt, durationMin: values.durationMin, capacity: values.capacity };
