@@ -1,13 +1,12 @@
 import type { StudentSummary } from '@quiz/core/accounts/replies';
 import type { SheetSummary } from '@quiz/core/sheets/sheet';
-import { useLongList } from './useLongList';
-import type { ServerData } from './useServerData';
+import { useLongList, type LongList } from './useLongList';
 
-export function useStudents(): ServerData<StudentSummary[]> {
+export function useStudents(): LongList<StudentSummary> {
   return useLongList<StudentSummary>('/students');
 }
 
 /** The school's sheets, newest exam first, the withdrawn included. */
-export function useSheetSummaries(): ServerData<SheetSummary[]> {
+export function useSheetSummaries(): LongList<SheetSummary> {
   return useLongList<SheetSummary>('/sheets/summaries');
 }

@@ -40,7 +40,7 @@ export function useSheetForm(draft: SheetDraft): SheetForm {
   const desk = useDesk();
   const { questions } = useEdition();
   const { timeZone } = useUser();
-  const students = useStudents().data;
+  const { data: students, whole: allStudents } = useStudents();
   const sheets = useSheetSummaries();
   const { rows, entry, today } = useMemo(() => {
     const rows = rowsOfDraft(draft, questions);
@@ -64,7 +64,7 @@ export function useSheetForm(draft: SheetDraft): SheetForm {
   const change = useCallback<SheetForm['change']>((edit) => draftsOf(desk).change(draft.id, edit), [desk, draft.id]);
   const rival = findRival(entry, sheets.data ?? []);
   const student = students?.find(({ id }) => id === entry.studentId);
-  const removed = students !== undefined && !student;
+  const removed = allStudents.data !== undefined && !student;
   const stored = sheets.data?.find(({ id }) => id === entry.id);
   return {
     ...{ entry, rows, today, sheets, rival },

@@ -24,11 +24,12 @@ export function StudentScreen(): ReactNode {
   const { studentId } = useRouteParams<'Student'>();
   const students = useStudents();
   const student = students.data?.find(({ id }) => id === studentId);
-  const sheets = useSheetSummaries().data?.filter((sheet) => sheet.studentId === studentId);
+  const schoolSheets = useSheetSummaries().whole;
+  const sheets = schoolSheets.data?.filter((sheet) => sheet.studentId === studentId);
   return (
     <Page title={t('form.student')}>
-      <ServerDataState of={students} />
-      {students.data && !student ? <EmptyState icon="person-outline" message={t('student.gone')} /> : null}
+      <ServerDataState of={student ? students : students.whole} />
+      {students.whole.data && !student ? <EmptyState icon="person-outline" message={t('student.gone')} /> : null}
       {student ? (
         <>
           <Card>
@@ -39,6 +40,7 @@ export function StudentScreen(): ReactNode {
             <Button eager icon="add-outline" label={t('sheets.record')} onPress={() => opener.record(student)} />
           </Card>
           <Section title={t('sheets.title')}>
+            {students.offline ? null : <ServerDataState of={schoolSheets} />}
             {sheets?.length === 0 ? <AppText>{t('student.noSheets')}</AppText> : null}
             {sheets?.map((sheet) => (
               <SheetListRow

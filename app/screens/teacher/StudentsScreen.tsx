@@ -46,10 +46,14 @@ export function StudentsScreen(): ReactNode {
             value={query}
             onChangeText={setQuery}
           />
-          <ServerDataState of={students} />
+          <ServerDataState of={query ? students.whole : students} />
         </>
       }
-      empty={found && <EmptyState icon="people-outline" message={t(query ? 'students.nobody' : 'students.none')} />}
+      empty={
+        students.whole.data && (
+          <EmptyState icon="people-outline" message={t(query ? 'students.nobody' : 'students.none')} />
+        )
+      }
       renderItem={(student) => <StudentRow student={student} latestSheet={sheetsByStudent.get(student.id)?.[0]} />}
     />
   );

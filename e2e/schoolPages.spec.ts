@@ -1,0 +1,65 @@
+import { answerDialog, enterSchoolPage } from './pages/content';
+import { button, field, shown, signIn, tile } from './pages/entry';
+import { recordByApi } from './pages/sheet';
+import { expect, test } from './support/fixtures';
+import { addSession, hoursAhead } from './support/timetable';
+
+test.use({ sampleBank: true });
+
+test('what is typed for a session outlives Back and a colleague’s change', async ({ page, school, student }) => {
+  const { api } = school.teacher;
+  const session = await addSession(school, hoursAhead(48), 5, student);
+  await enterSchoolPage(page, school.teacher, 'Theory sessions');
+  await button(page, /1 of 5/).click();
+  await field(page, 'Seats').fill('12');
+
+  await api.send('PUT', `/sessions/${session.id}`, { ...session, durationMin: 90 });
+  // Any write has the page read again.
+  await button(page, 'Cancel booking of Giulia Rossi').click();
+  await answerDialog(page, 'Cancel booking');
+  await expect(field(page, 'Duration in minutes')).toHaveValue('90');
+  await button(page, 'Back').click();
+  await answerDialog(page, 'Stay');
+  await button(page, 'Save').click();
+  await expect(button(page, /0 of 12/)).toBeVisible();
+  expect(await api.get('/sessions')).toMatchObject([{ startsAt: session.startsAt, durationMin: 90, capacity: 12 }]);
+
+  await button(page, /0 of 12/).click();
+  await field(page, 'Seats').fill('13');
+  await button(page, 'Remove').click();
+  await answerDialog(page, 'Remove');
+  await expect(shown(page, /^No sessions are planned/)).toBeVisible();
+});
+
+test('the start of a long list is not taken for the whole', async ({ page, school, student }) => {
+  const classmate = await school.addStudent({ displayName: 'Marco Neri' });
+  await recordByApi(school, student, [], { date: '2025-05-05' });
+  for (let day = 1; day <= 30; day++) {
+    await recordByApi(school, classmate, [], { date: `2025-06-${String(day).padStart(2, '0')}` });
+  }
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.context().route('**/sheets/summaries', (route) => released.then(() => route.continue()));
+  await signIn(page, school.teacher);
+  await expect(tile(page, 'Marco Neri')).toContainText('30 Jun 2025');
+  await tile(page, 'Giulia Rossi').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(shown(page, 'No sheets yet')).toHaveCount(0);
+  release();
+  await expect(tile(page, '5 May 2025')).toBeVisible();
+});
+
+test('a double tap on Book books once, however quick the server is', async ({ page, school, student }) => {
+  await addSession(school, hoursAhead(48), 5);
+  await enterSchoolPage(page, student, 'Theory booking');
+  const writes: string[] = [];
+  page.on('request', (request) => request.url().match(/\/(book|cancel)$/) && writes.push(request.url()));
+  // The page's own timers keep their order on a busy machine.
+  await button(page, /^Book .+/).evaluate(async (control: HTMLElement) => {
+    const tapping = setInterval(() => control.click(), 20);
+    await new Promise((resolve) => setTimeout(resolve, 340));
+    clearInterval(tapping);
+  });
+  await expect(button(page, /^Cancel .+/)).toBeEnabled();
+  expect(writes).toEqual([expect.stringMatching(/book$/)]);
+});
