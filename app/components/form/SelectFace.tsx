@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '../../constants/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -9,21 +9,26 @@ export interface SelectProps<Value extends string | number> extends FieldFramePr
   value: Value;
   options: readonly { value: Value; label: string }[];
   onChange: (value: Value) => void;
-  disabled?: boolean;
+  /** A choice is being saved, and `value` is still the old one. */
+  busy?: boolean;
 }
 
 /** What a select looks like. Each platform lays its own control over it, as `children`. */
 export function SelectFace<Value extends string | number>(
   props: SelectProps<Value> & { focused?: boolean; children: ReactNode },
 ): ReactNode {
-  const { value, options, children, ...frame } = props;
+  const { value, options, busy, children, ...frame } = props;
   return (
     <FieldFrame {...frame}>
       <View aria-hidden style={styles.face}>
-        <AppText kind="input" color={frame.disabled ? 'supporting' : 'text'} numberOfLines={1} style={styles.value}>
+        <AppText kind="input" numberOfLines={1} style={styles.value}>
           {options.find((option) => option.value === value)?.label}
         </AppText>
-        <Icon name="chevron-down" color="supporting" size={sizes.smallIcon} />
+        {busy ? (
+          <ActivityIndicator color={colors.primary} />
+        ) : (
+          <Icon name="chevron-down" color="supporting" size={sizes.smallIcon} />
+        )}
       </View>
       {children}
     </FieldFrame>

@@ -23,12 +23,17 @@ export function StudyChoices(): ReactNode {
   return (
     <Card>
       {isStudent ? (
-        <CategorySelect value={user.category} onChange={(category) => void change.run({ category })} />
+        <CategorySelect
+          value={user.category}
+          busy={change.busy}
+          onChange={(category) => void change.run({ category })}
+        />
       ) : null}
       <Select
         icon="language-outline"
         label={t('language.default')}
         value={user.language}
+        busy={change.busy}
         options={OFFICIAL_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
         onChange={(language) => void change.run({ language })}
       />
