@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, space, tones, type Tone } from '../constants/theme';
+import { colors, radii, space, tones, type Tone } from '../constants/theme';
 import { fills } from '../constants/tokenStyles';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,7 +19,10 @@ export function Notice({ title, detail, tone = 'primary', icon, action, children
   const { wash, ink } = tones[tone];
   const urgent = tone === 'danger';
   return (
-    <View role={urgent ? 'alert' : 'status'} style={[styles.notice, fills[wash]]}>
+    <View
+      role={urgent ? 'alert' : 'status'}
+      style={[styles.notice, fills[wash], tone === 'primary' && styles.outlined]}
+    >
       <Icon name={icon ?? (urgent ? 'alert-circle-outline' : 'information-circle-outline')} color={ink} />
       <View style={styles.middle}>
         <View style={styles.words}>
@@ -37,6 +40,8 @@ export function Notice({ title, detail, tone = 'primary', icon, action, children
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, borderRadius: radii.row },
+  // The blue wash is nearly the colour of the page.
+  outlined: { borderWidth: 1, borderColor: colors.outline },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

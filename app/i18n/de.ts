@@ -438,7 +438,7 @@ export const de: Dictionary = {
   'school.theoryNote': 'Ein Platz im Unterricht',
   'school.driving': 'Fahrstunden',
   'school.drivingNote': 'Buchen oder absagen',
-  'school.slides': 'Folien zu Phase 1',
+  'school.slides': 'Folien zu Phase\u00a01',
   'school.slidesNote': 'Für die Fahrprüfung',
   'school.video': 'Video zur Prüfung',
   'school.videoNote': 'So läuft die Prüfung ab',

@@ -23,14 +23,17 @@ export function ProfileScreen(): ReactNode {
       <Row icon="person-outline" title={user.displayName} note={`${user.username} · ${user.schoolName}`} />
       <StudyChoices />
       <Section title={t('profile.bank')}>
-        <Row icon="library-outline" title={title} note={sample ? t('bank.sampleNote') : t('bank.edition', { edition })}>
-          <SampleTag />
-        </Row>
+        <SampleTag />
+        <Row
+          icon="library-outline"
+          title={title}
+          note={sample ? t('bank.sampleNote') : t('bank.edition', { edition })}
+        />
         <BankNotice />
         <Row
           icon="cloud-download-outline"
           title={t('profile.redownload')}
-          note={t('profile.redownloadNote')}
+          note={user.role === 'student' ? t('profile.redownloadNote') : undefined}
           disabled={downloading}
           onPress={() => void bank.download({ afresh: true })}
         />

@@ -5,7 +5,6 @@ import { DestructiveButton } from '../../components/DestructiveButton';
 import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
 import { LeaveGuard } from '../../components/LeaveGuard';
-import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import type { Editor } from '../../hooks/useEditor';
 import { useOnline } from '../../hooks/useOnline';
@@ -31,7 +30,13 @@ export function EditorPage<Values extends FieldValues>(props: Props<Values>): Re
       {online ? (
         <FailureNotice failure={editor.failure} />
       ) : (
-        <Notice tone="warning" icon="cloud-offline-outline" title={t('offline.mark')} detail={t('editor.offline')} />
+        // A line of text, since a pinned notice and the keyboard would leave a small phone no room to type.
+        <AppText
+          role="status"
+          kind="label"
+          color="onOpenWash"
+          centered
+        >{`${t('offline.mark')} · ${t('editor.offline')}`}</AppText>
       )}
       {editor.invalid ? (
         <AppText kind="note" color="danger" centered>
