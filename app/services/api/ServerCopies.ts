@@ -9,6 +9,7 @@ const WRITE_DELAY_MS = 50;
 export class ServerCopies {
   private readonly written = new Map<string, string>();
   private writes: Promise<unknown> = Promise.resolve();
+  private stopped = false;
 
   constructor(
     private readonly device: Device,
@@ -27,10 +28,16 @@ export class ServerCopies {
     return data;
   }
 
+  /** Resolves once no more copies will be written, so that the user's rows can be removed for good. */
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await this.writes;
+  }
+
   private async keep(path: string, data: unknown): Promise<void> {
     await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
     const text = JSON.stringify(data);
-    if (this.written.get(path) === text) return;
+    if (this.stopped || this.written.get(path) === text) return;
     await writeLarge(this.device, this.prefix + path, text);
     this.written.set(path, text);
   }
