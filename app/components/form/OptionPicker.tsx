@@ -7,7 +7,7 @@ interface Props<Value extends string | number> extends Pick<PickerProps, 'style'
 }
 
 export function OptionPicker<Value extends string | number>({ select, ...picker }: Props<Value>): ReactNode {
-  const { label, value, options, onChange } = select;
+  const { label, value, options, onChange, busy } = select;
   // A browser reports every value as text, and Android also reports a choice that has not changed.
   const pick = (position: number): void => {
     const picked = options[position];
@@ -17,6 +17,7 @@ export function OptionPicker<Value extends string | number>({ select, ...picker 
     <Picker
       aria-label={label}
       prompt={label}
+      enabled={!busy}
       selectedValue={value}
       onValueChange={(_, position) => pick(position)}
       {...picker}

@@ -9,7 +9,7 @@ import { SelectFace, type SelectProps } from './SelectFace';
 
 /** On iOS the picker is a tall wheel, so it opens in a dialog. */
 export function Select<Value extends string | number>(props: SelectProps<Value>): ReactNode {
-  const { label, value, options, onChange } = props;
+  const { label, value, options, busy, onChange } = props;
   const t = useTranslation();
   // The wheel reports every stop on its way, so only the last one is passed on.
   const [wheel, setWheel] = useState<Value | null>(null);
@@ -22,6 +22,7 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
       <Tappable
         aria-label={label}
         aria-valuetext={options.find((option) => option.value === value)?.label}
+        disabled={busy}
         onPress={() => setWheel(value)}
         style={StyleSheet.absoluteFill}
       />

@@ -9,7 +9,7 @@ export interface SelectProps<Value extends string | number> extends FieldFramePr
   value: Value;
   options: readonly { value: Value; label: string }[];
   onChange: (value: Value) => void;
-  /** A choice is being saved, and `value` is still the old one. */
+  /** A choice is being saved: `value` is still the old one, and no other can be made. */
   busy?: boolean;
 }
 
