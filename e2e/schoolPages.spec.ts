@@ -1,5 +1,4 @@
-import { answerDialog, enterSchoolPage } from './pages/content';
-import { button, field, shown, signIn, tile } from './pages/entry';
+import { answerDialog, button, enterSchoolPage, field, shown, signIn, tile } from './pages/entry';
 import { recordByApi } from './pages/sheet';
 import { expect, test } from './support/fixtures';
 import { addSession, hoursAhead } from './support/timetable';
