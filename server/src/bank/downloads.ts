@@ -4,6 +4,7 @@ import { PassThrough, type Transform } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { constants, createBrotliCompress, createGzip } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { Failure, notFound } from '../http/failure';
@@ -29,12 +30,7 @@ const ENCODERS: Record<Encoding, () => Transform> = {
 };
 
 export function chooseEncoding(acceptEncoding: string = ''): Encoding {
-  const accepted = acceptEncoding
-    .toLowerCase()
-    .split(',')
-    .filter((entry) => !/;\s*q=0(\.0*)?\s*$/.test(entry))
-    .map((entry) => entry.split(';')[0]?.trim());
-  return (['br', 'gzip'] as const).find((encoding) => accepted.includes(encoding)) ?? 'identity';
+  return negotiate<Encoding>(acceptEncoding, ['br', 'gzip']) ?? 'identity';
 }
 
 /** zlib's streams work on the thread pool, and a large reply is never held uncompressed. */
