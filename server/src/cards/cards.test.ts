@@ -70,11 +70,13 @@ test('a retired question leaves its cards, and a card left empty leaves the stud
   const card = await newCard(server, student);
   const [dropped, ...kept] = card.questionIds;
   await save(card);
+  server.clock.advance(1000);
   await save({ ...(await newCard(server, student)), questionIds: [dropped] });
   const dir = join(server.context.settings.dataDir, 'next');
   await writeChangedBank(SAMPLE_BANK_DIR, dir, { drop: [dropped] });
   await importBank(server.context, dir);
   expect(await cardsOf(student)).toMatchObject([{ id: card.id, questionIds: kept }]);
+  expect(await cardsOf(student, '?limit=1')).toMatchObject([{ id: card.id }]);
   expect(await cardsOf(teacher)).toHaveLength(2);
   expect((await save(card)).statusCode).toBe(422);
 });

@@ -36,9 +36,11 @@ async function readCards(context: Context, reader: User, query: CardQuery): Prom
 }
 
 /** Newest first. */
-export function listCards(context: Context, reader: User, limit: number): Promise<TeacherCard[]> {
-  const query = cardsFor(context.db, reader).orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(limit);
-  return readCards(context, reader, query);
+export async function listCards(context: Context, reader: User, limit: number): Promise<TeacherCard[]> {
+  const query = cardsFor(context.db, reader).orderBy('createdAt', 'desc').orderBy('id', 'desc');
+  // A student's emptied cards are dropped after the query, and must not use up the limit.
+  const cards = await readCards(context, reader, reader.role === 'teacher' ? query.limit(limit) : query);
+  return cards.slice(0, limit);
 }
 
 export async function readCard(context: Context, reader: User, id: string): Promise<TeacherCard> {
