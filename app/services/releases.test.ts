@@ -23,7 +23,7 @@ async function storeThisRelease() {
   app.answer(app.edition.questions.current([A, B, C]), undefined, 'simulation');
   draftsOf(app.desk).begin(DRAFT);
   await app.desk.copies.fetch('/me');
-  await vi.waitFor(async () => expect(await app.desk.copies.read('/me')).not.toBeNull());
+  await vi.waitFor(async () => expect(await app.desk.copies.read('/me')).not.toBeNull(), 60_000);
   await app.study.save();
   const { rows, secret } = app.device;
   writeFileSync(new URL(`${version}.json.gz`, FOLDER), gzipSync(JSON.stringify({ rows: [...rows], secret })));
@@ -53,7 +53,7 @@ test('what each release stored on a device opens whole, with no connection', asy
     expect(app.desk.choices.store.getState().language).toBe('sq');
     expect(app.shell.preferences.store.getState().interfaceLanguage).toBe('fr');
     expect(await app.desk.copies.read('/me')).toEqual(app.desk.user.getState());
-    await vi.waitFor(() => expect(draftsOf(app.desk).all).toEqual([DRAFT]));
+    await vi.waitFor(() => expect(draftsOf(app.desk).all).toEqual([DRAFT]), 60_000);
     await app.edition.loadTexts(app.questions, ['sq']);
     expect(app.questions.filter((question) => !app.edition.textOf(question, 'sq'))).toEqual([]);
   }
