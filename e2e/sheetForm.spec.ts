@@ -66,7 +66,6 @@ test.describe('on the sample bank', () => {
 
   test('a draft outlives a reload, an outage and a sign-out, and is saved once', async ({
     page,
-    server,
     school,
     student,
     bank,
@@ -96,7 +95,7 @@ test.describe('on the sample bank', () => {
     await button(page, 'Continue').click();
     await button(page, 'Check: fail, 4 errors').click();
 
-    await page.route(`${server.url}/sheets`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await page.route('/sheets', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await button(page, 'Save').click();
     await expect(shown(page, /server cannot be reached/)).toBeVisible();
     await button(page, 'Change something').click();

@@ -3,6 +3,7 @@ import { button, expectHome, field, openTab, shown, signIn, tile } from './pages
 import { recordByApi } from './pages/sheet';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { seedAttempts } from './support/seedAttempts';
 
 test.use({ sampleBank: true });
 
@@ -10,18 +11,15 @@ test('students are found by name, with their results; a name stays text', async 
   const markup = '<img src=x onerror="document.title=1"><b>Bruno</b>';
   await recordByApi(school, await school.addStudent({ displayName: markup }), []);
   await school.addStudent({ displayName: 'Nicolò D’Angelo', category: 'AM' });
-  const { bankVersion } = await student.api.get<{ bankVersion: string }>('/bank');
   const card = bank.ofCategory('B').slice(0, 30);
-  const attempts = [9, 8, 6, 5, 3, 1].map((errors, day) => ({
-    id: `${student.user.id}-${day}`,
-    mode: 'simulation',
-    bankVersion,
-    questionIds: card.map(({ id }) => id),
-    answers: Object.fromEntries(card.slice(errors).map(({ id, correct }) => [id, correct])),
-    startedAt: `2025-05-1${day}T10:00:00Z`,
-    finishedAt: `2025-05-1${day}T10:20:00Z`,
-  }));
-  await student.api.post('/attempts/sync', { attempts, errorRecords: [] });
+  await seedAttempts(
+    student,
+    [9, 8, 6, 5, 3, 1].map((errors) => ({
+      mode: 'simulation',
+      wrong: card.slice(0, errors),
+      right: card.slice(errors),
+    })),
+  );
 
   await signIn(page, school.teacher);
   await expect(tile(page, 'Giulia Rossi')).toContainText(/Category B.*Simulation errors86531/);

@@ -8,7 +8,7 @@ import { TestServer } from './server';
 interface Options {
   /** Serve the sample bank even when BANK_DIR is set. */
   sampleBank: boolean;
-  /** For a test that imports a bank or stops the server. Other tests share their worker's server. */
+  /** For a test that imports a bank or loads the video. Other tests share their worker's server. */
   ownServer: boolean;
 }
 

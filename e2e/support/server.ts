@@ -26,8 +26,7 @@ export class TestServer {
   }
 
   private get env(): NodeJS.ProcessEnv {
-    const port = this.url ? new URL(this.url).port : '0';
-    return { ...process.env, DATABASE_URL: undefined, DATA_DIR: this.dataDir, HOST: '127.0.0.1', PORT: port };
+    return { ...process.env, DATABASE_URL: undefined, DATA_DIR: this.dataDir, HOST: '127.0.0.1', PORT: '0' };
   }
 
   /** Runs the operator's command line on this server's data, and gives its standard output. */
@@ -35,16 +34,14 @@ export class TestServer {
     return (await promisify(execFile)(process.execPath, [this.cliFile, ...args], { env: this.env })).stdout;
   }
 
-  /** After `stop`, starts again on the same address and data. */
-  async serve(args: string[] = []): Promise<void> {
+  private async serve(args: string[]): Promise<void> {
     const child = spawn(process.execPath, [this.cliFile, 'serve', ...args], { env: this.env });
     this.process = child;
-    const logStart = this.log.length;
     this.url = await new Promise<string>((resolve, reject) => {
       for (const stream of [child.stdout, child.stderr]) {
         stream.setEncoding('utf8').on('data', (text: string) => {
           this.log += text;
-          const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec(this.log.slice(logStart));
+          const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec(this.log);
           if (address) resolve(address[0]);
         });
       }
@@ -52,12 +49,8 @@ export class TestServer {
     });
   }
 
-  async stop(): Promise<void> {
-    if (this.process?.kill('SIGKILL')) await once(this.process, 'close');
-  }
-
   async dispose(): Promise<void> {
-    await this.stop();
+    if (this.process?.kill('SIGKILL')) await once(this.process, 'close');
     await rm(this.dataDir, { recursive: true, force: true });
   }
 }

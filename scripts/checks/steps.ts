@@ -47,16 +47,21 @@ function phoneTests(): Promise<Outcome> {
   );
 }
 
-function nodeTests(name: string, folders: string[], databaseUrl?: string): Promise<Outcome> {
+function nodeTests(name: string, choice: string[], databaseUrl?: string): Promise<Outcome> {
   const report = reportFile(name);
   const reporters = ['--reporter=default', '--reporter=json', `--outputFile=${report}`];
-  const args = ['run', `--maxWorkers=${HALF_THE_CORES}`, ...reporters, ...folders];
+  const args = ['run', `--maxWorkers=${HALF_THE_CORES}`, ...reporters, ...choice];
   return suite('vitest', args, report, { TEST_DATABASE_URL: databaseUrl });
+}
+
+/** These tests keep no state in modules, so a worker loads the server once for all its files. */
+function serverTests(name: string, databaseUrl?: string): Promise<Outcome> {
+  return nodeTests(name, ['--no-isolate', join(ROOT, 'server/')], databaseUrl);
 }
 
 async function postgresTests(): Promise<Outcome> {
   const url = process.env.TEST_DATABASE_URL ?? (await startThrowawayPostgres({ durable: false }));
-  return nodeTests('postgres', [join(ROOT, 'server/')], url);
+  return serverTests('postgres', url);
 }
 
 /** Catches an import that only the web accepts, and syntax that Hermes lacks. */
@@ -75,9 +80,10 @@ async function hermesExports(): Promise<Outcome> {
 export const STEPS: Record<string, () => Promise<Outcome>> = {
   browser: browserTests,
   phone: phoneTests,
-  unit: () => nodeTests('unit', []),
   hermes: hermesExports,
   postgres: postgresTests,
+  sqlite: () => serverTests('sqlite'),
+  unit: () => nodeTests('unit', ['--exclude=server/**']),
   types: () => check('tsc', '--build', 'core', 'server', 'app', 'scripts', 'e2e'),
   lint: () => check('eslint', '--max-warnings=0', '.'),
 };
