@@ -126,8 +126,11 @@ export class Desk {
   /** Tries to send what is left, and says how many attempts the server still lacks. */
   async syncBeforeLeaving(): Promise<number> {
     const { unsynced } = this.study.history;
-    const patience = new Promise((resolve) => setTimeout(resolve, LAST_SYNC_PATIENCE_MS));
-    if (unsynced.size > 0) await Promise.race([this.sync.run(), patience]);
+    if (unsynced.size === 0) return 0;
+    await new Promise((resolve) => {
+      const patience = setTimeout(resolve, LAST_SYNC_PATIENCE_MS);
+      void this.sync.run().finally(() => resolve(clearTimeout(patience)));
+    });
     return unsynced.size;
   }
 

@@ -2,13 +2,18 @@ import { Picker, type PickerProps } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import type { SelectProps } from './SelectFace';
 
-interface Props<Value extends string | number> extends Pick<PickerProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface OptionPickerProps<Value extends string | number> extends Pick<PickerProps, 'style'> {
   select: SelectProps<Value>;
+  onFocus?: () => void;
+  onBlur?: () => void;
 }
 
-export function OptionPicker<Value extends string | number>({ select, ...picker }: Props<Value>): ReactNode {
+export function OptionPicker<Value extends string | number>({
+  select,
+  ...picker
+}: OptionPickerProps<Value>): ReactNode {
   const { label, value, options, onChange, busy } = select;
-  // A browser reports every value as text, and Android also reports a choice that has not changed.
+  // Android also reports a choice that has not changed.
   const pick = (position: number): void => {
     const picked = options[position];
     if (picked && picked.value !== value) onChange(picked.value);

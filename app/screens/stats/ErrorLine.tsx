@@ -36,6 +36,8 @@ export function ErrorLine({ points }: { points: readonly number[] }): ReactNode 
         endSpacing={0}
         spacing={(width - 2 * inset) / Math.max(1, points.length - 1)}
         disableScroll
+        // Even a chart that is not animated runs timers for this long.
+        animationDuration={0}
         color={colors.primary}
         thickness={2}
         dataPointsRadius={POINT_RADIUS}
