@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { REWORDED_SUFFIX, writeChangedBank } from '@quiz/server/bank/testing/bankFolder';
-import { evictRows, readRows } from './pages/deviceRows';
+import { evictFigures, evictRows, readRows } from './pages/deviceRows';
 import { button, openTab, shown, signIn, tile } from './pages/entry';
 import { finishQuiz, openStatements, questionCard } from './pages/runner';
 import { CONFIGURED_BANK_DIR } from './support/bank';
@@ -59,7 +59,7 @@ test('an evicted bank comes back by itself, and on request, with attempts untouc
   await expect(tile(page, 'My errors')).toBeEnabled();
   const parts = await readRows(page, 'bank/part/');
   await evictRows(page, 'bank/part/');
-  await page.evaluate(() => caches.delete('figures'));
+  await evictFigures(page);
   await page.reload();
   await tile(page, 'My errors').click();
   await expect(questionCard(page)).toContainText(statement.it);

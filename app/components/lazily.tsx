@@ -18,7 +18,11 @@ export function lazily<Props extends object>(load: () => Promise<ComponentType<P
       if (state !== 'loading') return;
       preload().then(
         () => setState('loaded'),
-        () => setState('failed'),
+        (error: Error) => {
+          setState('failed');
+          // Anything but a file that did not arrive is a fault in the code, and must be seen as one.
+          if (error.name !== 'AsyncRequireError') throw error;
+        },
       );
     }, [state]);
     if (Loaded) return <Loaded {...props} />;

@@ -55,8 +55,29 @@ export async function countAttempts(page: Page): Promise<{ stored: number; unsen
   return { stored: history.attempts.size, unsent: history.unsynced.size };
 }
 
-export function countFigures(page: Page): Promise<number> {
-  return page.evaluate(async () => (await (await caches.open('figures')).keys()).length);
+/** Gives the number of figures stored, or with `clear` deletes them. */
+function onFigures(page: Page, request: 'count' | 'clear'): Promise<number | undefined> {
+  return page.evaluate(
+    (method) =>
+      new Promise<number | undefined>((resolve) => {
+        const opening = indexedDB.open('driving-theory-quiz-figures');
+        opening.onsuccess = (): void => {
+          const work = opening.result.transaction('figures', 'readwrite');
+          const outcome = work.objectStore('figures')[method]();
+          work.oncomplete = (): void => resolve(outcome.result);
+          opening.result.close();
+        };
+      }),
+    request,
+  );
+}
+
+export async function countFigures(page: Page): Promise<number> {
+  return Number(await onFigures(page, 'count'));
+}
+
+export async function evictFigures(page: Page): Promise<void> {
+  await onFigures(page, 'clear');
 }
 
 /** Deletes rows behind the app's back, as a browser short of space may. */

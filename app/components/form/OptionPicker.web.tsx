@@ -4,11 +4,11 @@ import type { OptionPickerProps } from './OptionPicker';
 
 /** The library's picker for the web brings all of react-native-web into the first bundle, and runs it. */
 export function OptionPicker<Value extends string | number>(props: OptionPickerProps<Value>): ReactNode {
-  const { label, value, options, onChange, disabled } = props.select;
+  const { label, value, options, onChange, busy } = props.select;
   return (
     <select
       aria-label={label}
-      disabled={disabled}
+      disabled={busy}
       value={value}
       onChange={({ target }) => {
         const picked = options[target.selectedIndex];

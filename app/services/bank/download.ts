@@ -12,7 +12,7 @@ import type { Device, Row } from '../device/types';
 import { hashOfBytes, hashOfText, PART_PREFIX, partKey } from './storedBank';
 
 /** Enough to keep the link full, and few enough that replies do not all arrive, to be stored, at the very end. */
-const PARALLEL_TRANSFERS = 3;
+const PARALLEL_TRANSFERS = 4;
 /** Text travels at about a fifth of its size; this weighs it against figures on the progress bar. */
 const TEXT_COMPRESSION = 5;
 /** A pack with fewer figures missing than this is cheaper to fetch a figure at a time. */
@@ -101,7 +101,8 @@ export async function planDownload(device: Device, manifest: BankManifest, afres
       return [figuresTransfer(device, `/bank/packs/${hash}`, packed)];
     return missing.map((figure) => figuresTransfer(device, `/media/${figure[0]}`, [figure]));
   });
-  return [...texts, ...figures];
+  // Texts are quick to travel and slow to store, so each has figures beside it to keep the link busy.
+  return [...texts.flatMap((text) => [text, ...figures.splice(0, 1)]), ...figures];
 }
 
 /**

@@ -1,17 +1,15 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { FigureStore } from './types';
 
-const FOLDER = '/figures/';
-let cache: Promise<Cache> | undefined;
-const open = (): Promise<Cache> => (cache ??= caches.open('figures'));
+// Cache Storage holds up the page for each entry that it takes, which adds seconds to the first download.
+const store = createStore('driving-theory-quiz-figures', 'figures');
 
 export const figures: FigureStore = {
-  keys: async () => (await (await open()).keys()).map(({ url }) => new URL(url).pathname.slice(FOLDER.length)),
-  write: async (imageKey, bytes) => (await open()).put(FOLDER + imageKey, new Response(bytes)),
-  async remove(imageKey) {
-    await (await open()).delete(FOLDER + imageKey);
-  },
+  keys: () => keys<string>(store),
+  write: (imageKey, bytes) => set(imageKey, bytes, store),
+  remove: (imageKey) => del(imageKey, store),
   async uri(imageKey) {
-    const stored = await (await open()).match(FOLDER + imageKey);
-    return stored ? URL.createObjectURL(await stored.blob()) : null;
+    const bytes = await get<Uint8Array<ArrayBuffer>>(imageKey, store);
+    return bytes ? URL.createObjectURL(new Blob([bytes])) : null;
   },
 };
