@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { Role } from '@quiz/core/accounts/user';
 import { lazily } from '../components/lazily';
@@ -50,7 +51,7 @@ export const TABS: Record<Role, { name: keyof TabParams; screen: ComponentType }
 };
 
 // Off by default on the web, where the tabs out of view would stay in reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

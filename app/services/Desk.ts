@@ -146,7 +146,7 @@ export class Desk {
   async deleteAccount(password: string): Promise<void> {
     await this.api.call('POST', '/me/delete', { password });
     this.close();
-    await this.sync.stop();
+    await Promise.all([this.sync.stop(), this.copies.stop()]);
     this.study.discard();
     await this.study.save();
     await this.account.signOut();

@@ -57,7 +57,7 @@ export class MemoryDevice {
       },
       figures: {
         keys: async () => [...this.figures.keys()],
-        write: async (key, bytes) => change(true, () => this.figures.set(key, bytes)),
+        write: async (figures) => figures.forEach(([key, bytes]) => change(true, () => this.figures.set(key, bytes))),
         remove: async (key) => change(false, () => this.figures.delete(key)),
         uri: async (key) => (this.figures.has(key) ? `memory:${key}` : null),
       },

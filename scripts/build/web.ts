@@ -12,9 +12,15 @@ import { subsetFonts } from './fonts';
 const STAGING_DIR = join(APP_DIR, '.expo/dist');
 
 async function exportWebApp(): Promise<void> {
-  await expo(['export', '--platform', 'web', '--output-dir', STAGING_DIR], {
-    // The web app talks to its own origin, whatever address is set for phones.
-    env: { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' },
+  // Each further worker costs more in warming up than it saves.
+  await expo(['export', '--platform', 'web', '--max-workers', '2', '--output-dir', STAGING_DIR], {
+    env: {
+      // The web app talks to its own origin, whatever address is set for phones.
+      EXPO_PUBLIC_API_URL: undefined,
+      EXPO_NO_DOTENV: '1',
+      // With live bindings, every default import runs at once and every export is read through a getter.
+      EXPO_UNSTABLE_LIVE_BINDINGS: 'false',
+    },
   });
   await rm(join(STAGING_DIR, 'metadata.json'));
 }

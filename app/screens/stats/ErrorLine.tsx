@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { MAX_ERRORS_TO_PASS } from '@quiz/core/quiz/attempt';
-import { passesExam } from '@quiz/core/quiz/grading';
 import { colors, sizes, space, typeScale, weights } from '../../constants/theme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useChartWidth } from './chartWidth';
@@ -18,7 +17,6 @@ export function ErrorLine({ points }: { points: readonly number[] }): ReactNode 
   const inset = points.length > 1 ? space.md : width / 2;
   // Whole steps, with room above the pass mark.
   const top = Math.ceil(Math.max(MAX_ERRORS_TO_PASS + 1, ...points) / SECTIONS) * SECTIONS;
-  const data = points.map((value) => ({ value, dataPointColor: passesExam(value) ? colors.success : colors.primary }));
   return (
     <View
       accessible
@@ -27,7 +25,7 @@ export function ErrorLine({ points }: { points: readonly number[] }): ReactNode 
       style={styles.chart}
     >
       <LineChart
-        data={data}
+        data={points.map((value) => ({ value }))}
         width={width}
         height={sizes.chart}
         maxValue={top}
@@ -40,6 +38,7 @@ export function ErrorLine({ points }: { points: readonly number[] }): ReactNode 
         animationDuration={0}
         color={colors.primary}
         thickness={2}
+        dataPointsColor={colors.primary}
         dataPointsRadius={POINT_RADIUS}
         rulesType="solid"
         rulesColor={colors.outline}

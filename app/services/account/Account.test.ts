@@ -81,7 +81,11 @@ test('deleting the account leaves nothing of it on the device, and a wrong passw
   app.answer(app.questions.slice(0, 2), undefined, 'simulation');
   await expect(app.desk.deleteAccount('not the password')).rejects.toMatchObject({ failure: { status: 403 } });
   expect(app.attempts).toHaveLength(1);
+  const { copies } = app.desk;
+  // Each copy waits its turn to be written, so these are still waiting when the account goes.
+  await Promise.all(['/cards', '/sheets', '/lessons', '/slides', '/me'].map((path) => copies.fetch(path)));
   await app.desk.deleteAccount(TEST_PASSWORD);
+  await new Promise((resolve) => setTimeout(resolve, 300));
   expect([...app.device.rows.keys()].filter((key) => !key.startsWith('bank/'))).toEqual([]);
   expect([app.stage, app.device.secret]).toEqual(['signedOut', null]);
 });

@@ -3,8 +3,8 @@ import type { FailureBody } from '@quiz/core/failure';
 import { ApiError, unreachable } from './failure';
 
 const TIMEOUT_MS = 15_000;
-/** For half a megabyte on a poor mobile link. */
-export const TRANSFER_TIMEOUT_MS = 120_000;
+/** For half a megabyte on a poor mobile link that several transfers share. */
+export const TRANSFER_TIMEOUT_MS = 200_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Options = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'headers'>;

@@ -8,11 +8,11 @@ import {
 import { inChunksOf } from '@quiz/core/collections';
 import { TRANSFER_TIMEOUT_MS, type Api } from '../api/client';
 import { unreachable } from '../api/failure';
-import type { Device, Row } from '../device/types';
+import type { Device, Row, StoredFigure } from '../device/types';
 import { hashOfBytes, hashOfText, PART_PREFIX, partKey } from './storedBank';
 
-/** Enough to keep the link full, and few enough that replies do not all arrive, to be stored, at the very end. */
-const PARALLEL_TRANSFERS = 4;
+/** Enough to keep the link full, and one fewer than a browser's six connections, so that other calls get through. */
+const PARALLEL_TRANSFERS = 5;
 /** Text travels at about a fifth of its size; this weighs it against figures on the progress bar. */
 const TEXT_COMPRESSION = 5;
 /** A pack with fewer figures missing than this is cheaper to fetch a figure at a time. */
@@ -48,16 +48,16 @@ async function storeParts(device: Device, hashes: readonly string[], texts: read
 /** Stores each figure that matches its hash, so even a truncated reply leaves less to fetch. */
 async function storeFigures(device: Device, figures: readonly FigureRef[], bytes: Uint8Array): Promise<void> {
   let end = 0;
-  const stored = await Promise.all(
-    figures.map(async ([imageKey, size]) => {
+  const checked = await Promise.all(
+    figures.map(async ([imageKey, size]): Promise<StoredFigure[]> => {
       end += size;
       const figure = bytes.slice(end - size, end);
-      if ((await hashOfBytes(device, figure)) !== hashOfImageKey(imageKey)) return false;
-      await device.figures.write(imageKey, figure);
-      return true;
+      return (await hashOfBytes(device, figure)) === hashOfImageKey(imageKey) ? [[imageKey, figure]] : [];
     }),
   );
-  if (stored.includes(false)) throw unreachable();
+  const sound = checked.flat();
+  await device.figures.write(sound);
+  if (sound.length < figures.length) throw unreachable();
 }
 
 function partsTransfer(device: Device, parts: readonly PartRef[]): Transfer {

@@ -7,12 +7,14 @@ const fileOf = (imageKey: string): File => new File(folder(), imageKey);
 
 export const figures: FigureStore = {
   keys: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
-  async write(imageKey, bytes) {
+  async write(entries) {
     folder().create({ idempotent: true });
-    // A figure takes its name only when whole, so a kill cannot leave half of one.
-    const partial = fileOf(`${imageKey}.partial`);
-    partial.write(bytes);
-    await partial.move(fileOf(imageKey), { overwrite: true });
+    for (const [imageKey, bytes] of entries) {
+      // A figure takes its name only when whole, so a kill cannot leave half of one.
+      const partial = fileOf(`${imageKey}.partial`);
+      partial.write(bytes);
+      await partial.move(fileOf(imageKey), { overwrite: true });
+    }
   },
   async remove(imageKey) {
     if (fileOf(imageKey).exists) fileOf(imageKey).delete();

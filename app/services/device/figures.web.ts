@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, setMany } from 'idb-keyval';
 import type { FigureStore } from './types';
 
 // Cache Storage holds up the page for each entry that it takes, which adds seconds to the first download.
@@ -6,7 +6,7 @@ const store = createStore('driving-theory-quiz-figures', 'figures');
 
 export const figures: FigureStore = {
   keys: () => keys<string>(store),
-  write: (imageKey, bytes) => set(imageKey, bytes, store),
+  write: (entries) => setMany([...entries], store),
   remove: (imageKey) => del(imageKey, store),
   async uri(imageKey) {
     const bytes = await get<Uint8Array<ArrayBuffer>>(imageKey, store);

@@ -10,9 +10,11 @@ export interface RowStore {
   watch(prefix: string, onChange: () => void): () => void;
 }
 
+export type StoredFigure = [imageKey: string, bytes: Uint8Array<ArrayBuffer>];
+
 export interface FigureStore {
   keys(): Promise<string[]>;
-  write(imageKey: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  write(figures: readonly StoredFigure[]): Promise<void>;
   remove(imageKey: string): Promise<void>;
   /** An address to show the figure by, good for this run of the app only; null if it is not stored. */
   uri(imageKey: string): Promise<string | null>;
