@@ -3,7 +3,7 @@ export type AttemptMode = (typeof ATTEMPT_MODES)[number];
 
 /** The size of a simulation, and the most that a by-subject or errors card holds. */
 export const CARD_SIZE = 30;
-/** The most that any attempt holds; only a teacher's card can pass `CARD_SIZE`. */
+/** The most that any attempt holds; only a teacher's card, or a retry of its errors, can pass `CARD_SIZE`. */
 export const MAX_CARD_SIZE = 100;
 export const MAX_ERRORS_TO_PASS = 3;
 
