@@ -48,6 +48,7 @@ async function enter(account: Parameters<typeof signIn>[0], page: RegExp) {
 
 test('a lesson with a photo from the library is kept as a file, read offline, and forgotten on request', async () => {
   await enter(world.school.teacher, /Review lessons/);
+  await screen.findByText('Your school has published no review lesson yet');
   await press('New lesson');
   await type('Title', 'Junctions');
   await choose('Topic', world.bank.statements[0]!.topicId);
@@ -79,6 +80,7 @@ test('a lesson with a photo from the library is kept as a file, read offline, an
 
 test('a long drag turns a slide, and a short one does not', async () => {
   await enter(world.school.teacher, /Phase 1 slides/);
+  await screen.findByText('Your school has published no slides yet');
   await press('Edit slides');
   for (const [position, asset] of ['logo.png', 'favicon.png'].entries()) {
     willPick(asset);

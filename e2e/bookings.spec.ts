@@ -94,6 +94,7 @@ test('a session goes from teacher to student, who hears of its changes', async (
 }) => {
   const desk = await openDevice();
   await enterSchoolPage(desk, school.teacher, 'Theory sessions');
+  await untilCopied(desk, school.teacher, '/sessions/upcoming');
   await button(desk, 'New session').click();
   await field(desk, 'Seats').fill('0');
   await button(desk, 'Save').click();
@@ -148,6 +149,7 @@ test("slots on clock-change days follow the school's clock, from a device abroad
     await button(desk, 'Save').click();
   }
   await enterSchoolPage(desk, school.teacher, 'Driving slots');
+  await untilCopied(desk, school.teacher, '/slots/upcoming');
   await button(desk, 'New slot').click();
   await save(spring, '02:30');
   await expect(shown(desk, 'The clocks go forward that day and skip this time.')).toBeVisible();

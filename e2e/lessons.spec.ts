@@ -63,6 +63,7 @@ test('a teacher writes a lesson with a photo, and a student reads it, offline to
   await button(page, 'Back').click();
 
   await tile(desk, 'Junctions').click();
+  await expect(desk.getByRole('heading', { name: 'Junctions' })).toBeVisible();
   await button(desk, 'Edit lesson').click();
   await field(desk, 'Title').fill('Junctions, again');
   await button(desk, 'Save').click();

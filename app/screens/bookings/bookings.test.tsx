@@ -88,6 +88,7 @@ test('a teacher adds a session', async () => {
   await signIn(world.school.teacher);
   await press('School', 'tab');
   await press(/^Theory sessions/);
+  await screen.findByText(/^No sessions are planned/);
   await press('New session');
   await type('Seats', '8');
   await press('Save');
