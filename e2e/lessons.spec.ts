@@ -106,3 +106,26 @@ test('typed text is not lost to Back, a reload or a lost connection', async ({ p
   await answerDialog(page, 'Leave');
   await expect(button(page, 'New lesson')).toBeVisible();
 });
+
+test('a save shows even when the list was still on its way', async ({ page, school, server }) => {
+  let deliver!: () => void;
+  const saved = new Promise<void>((resolve) => (deliver = resolve));
+  const answered: string[] = [];
+  await page.route(`${server.url}/lessons*`, async (route) => {
+    const response = await route.fetch();
+    answered.push(route.request().method());
+    if (!answered.includes('POST')) await saved;
+    await route.fulfill({ response });
+  });
+  await enterSchoolPage(page, school.teacher, 'Review lessons');
+  await expect.poll(() => answered).toContain('GET');
+  await button(page, 'New lesson').click();
+  await field(page, 'Title').fill('Junctions');
+  await field(page, 'Topic').selectOption({ index: 1 });
+  await field(page, 'Text').fill('Look to the right.');
+  await button(page, 'Save').click();
+  await expect(button(page, 'New lesson')).toBeVisible();
+  deliver();
+  await expect(tile(page, 'Junctions')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+});

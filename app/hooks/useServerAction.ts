@@ -8,8 +8,12 @@ import { LIVE_DATA } from './useServerData';
 export function useServerAction<Input = void>(write: (api: Api, input: Input) => Promise<unknown>): Action<Input> {
   const { api } = useDesk();
   const queries = useQueryClient();
+  async function refresh(): Promise<void> {
+    // A first read that is still on its way would otherwise stand in for the new one.
+    await queries.cancelQueries({ queryKey: [LIVE_DATA] });
+    await queries.invalidateQueries({ queryKey: [LIVE_DATA] });
+  }
   return useAction(async (input: Input) => {
-    const refresh = (): Promise<void> => queries.invalidateQueries({ queryKey: [LIVE_DATA] });
     await write(api, input).catch((error: unknown) => {
       void refresh();
       throw error;

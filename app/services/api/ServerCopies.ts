@@ -8,6 +8,9 @@ const WRITE_DELAY_MS = 50;
 /** One user's last reply to each read, kept with no expiry so that screens have something to show offline. */
 export class ServerCopies {
   private readonly written = new Map<string, string>();
+  /** For each path, the number of the newest read that has been answered. */
+  private readonly answered = new Map<string, number>();
+  private reads = 0;
   private writes: Promise<unknown> = Promise.resolve();
   private stopped = false;
 
@@ -23,7 +26,10 @@ export class ServerCopies {
 
   /** The copy is written behind the reply. If that fails, the older copy stays. */
   async fetch<Data>(path: string): Promise<Data> {
+    const read = ++this.reads;
     const data = await this.api.call<Data>('GET', path);
+    if (read < (this.answered.get(path) ?? 0)) return data;
+    this.answered.set(path, read);
     this.writes = this.writes.then(() => this.keep(path, data)).catch(() => undefined);
     return data;
   }
