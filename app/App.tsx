@@ -1,28 +1,20 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { BUILT_IN_SERVER } from './config/server';
 import { ShellContext } from './context/ShellContext';
 import { TranslationProvider } from './context/TranslationContext';
 import { useFontsReady } from './hooks/useFontsReady';
 import { StageSwitch } from './navigation/StageSwitch';
-import { device } from './services/device/device';
 import { keepAppOnDevice } from './services/installation';
-import { Shell } from './services/Shell';
+import type { Shell } from './services/Shell';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App(): ReactNode {
-  const [shell] = useState(() => new Shell(device, BUILT_IN_SERVER));
+export function App({ shell }: { shell: Shell }): ReactNode {
   const fontsReady = useFontsReady();
   const ready = useStore(shell.store, ({ name }) => name !== 'loading') && fontsReady;
-
-  useEffect(() => {
-    void shell.launch();
-    return () => shell.stop();
-  }, [shell]);
 
   useEffect(() => {
     if (!ready) return;

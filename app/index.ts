@@ -1,4 +1,8 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 import { App } from './App';
+import { launchShell } from './services/launchShell';
 
-registerRootComponent(App);
+// The device is read while React starts.
+const shell = launchShell();
+registerRootComponent(() => createElement(App, { shell }));

@@ -6,6 +6,8 @@ import { createSchool, type Credentials, type School } from '../../e2e/support/a
 import { BankFiles, CONFIGURED_BANK_DIR } from '../../e2e/support/bank';
 import { TestServer } from '../../e2e/support/server';
 import { App } from '../App';
+import { launchShell } from '../services/launchShell';
+import type { Shell } from '../services/Shell';
 import { storage } from './fakes/asyncStorage';
 import { phone } from './fakes/phone';
 
@@ -23,8 +25,13 @@ export function withServer(bankDir = CONFIGURED_BANK_DIR) {
   return world;
 }
 
+let shell: Shell | undefined;
+afterEach(() => shell?.stop());
+
 export function launchApp() {
-  render(<App />);
+  shell?.stop();
+  shell = launchShell();
+  render(<App shell={shell} />);
 }
 
 /** Closes the app and opens it again, with whatever it stored. */

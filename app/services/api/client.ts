@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { FailureBody } from '@quiz/core/failure';
 import { ApiError, unreachable } from './failure';
 
@@ -33,8 +33,10 @@ export function createApi(server: string, credentials?: Credentials): Api {
 
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     const headers = { ...request.headers, ...authorization };
-    const reply = await axios
-      .request<unknown>({ baseURL: server, timeout: TIMEOUT_MS, validateStatus: null, ...request, headers })
+    const config = { baseURL: server, timeout: TIMEOUT_MS, validateStatus: null, ...request, headers };
+    // Loaded by the first call, and in a task of its own, so that it holds up neither the start nor that call's screen.
+    const reply = await import('axios')
+      .then(({ default: axios }) => axios.request<unknown>(config))
       .catch(() => Promise.reject(unreachable()));
     if (reply.status < 300) return reply;
     if (!isFailureBody(reply.data)) throw unreachable();

@@ -6,7 +6,10 @@ const store = createStore('driving-theory-quiz', 'rows');
 const otherTabs = new BroadcastChannel('rows');
 
 export const rows: RowStore = {
-  read: async (keys) => (await getMany<string | undefined>([...keys], store)).map((value) => value ?? null),
+  async read(keys) {
+    if (keys.length === 0) return [];
+    return (await getMany<string | undefined>([...keys], store)).map((value) => value ?? null);
+  },
   async write(entries) {
     await setMany([...entries], store);
     otherTabs.postMessage(entries.map(([key]) => key));

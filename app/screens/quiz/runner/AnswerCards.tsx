@@ -5,16 +5,17 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { colors, radii, sizes, space, type ColorName } from '../../../constants/theme';
+import { fills } from '../../../constants/tokenStyles';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { useQuiz, useQuizView } from './quizView';
 
 const LOOKS = {
-  idle: { icon: 'ellipse-outline', ink: 'text', note: null },
-  chosen: { icon: 'radio-button-on', ink: 'onPrimaryWash', note: null },
+  idle: { icon: null, ink: 'text', note: null },
+  chosen: { icon: null, ink: 'onPrimaryWash', note: null },
   right: { icon: 'checkmark-circle', ink: 'onSuccessWash', note: 'answer.right' },
   wrong: { icon: 'close-circle', ink: 'onDangerWash', note: 'answer.wrong' },
   missed: { icon: 'checkmark-circle', ink: 'onSuccessWash', note: 'answer.correct' },
-} as const satisfies Record<string, { icon: IconName; ink: ColorName; note: string | null }>;
+} as const satisfies Record<string, { icon: IconName | null; ink: ColorName; note: string | null }>;
 
 function lookOf(quiz: OpenQuiz, value: boolean): keyof typeof LOOKS {
   const chosen = quiz.answers[currentQuestionId(quiz)] === value;
@@ -47,7 +48,7 @@ function AnswerCard({ value }: { value: boolean }): ReactNode {
       onPress={() => answer(value)}
       style={[styles.card, styles[look]]}
     >
-      <Icon name={icon} color={look === 'idle' ? 'supporting' : ink} />
+      {icon ? <Icon name={icon} color={ink} /> : <Radio chosen={look === 'chosen'} />}
       <View style={styles.words}>
         <AppText kind="section" color={ink}>
           {t(`answer.${value}`)}
@@ -62,7 +63,26 @@ function AnswerCard({ value }: { value: boolean }): ReactNode {
   );
 }
 
+/** Only its colours change, so a tap lays nothing out again, as a new glyph would. */
+function Radio({ chosen }: { chosen: boolean }): ReactNode {
+  return (
+    <View style={[styles.ring, chosen && styles.chosenRing]}>
+      <View style={[styles.dot, chosen && fills.onPrimaryWash]} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  ring: {
+    width: sizes.smallIcon,
+    height: sizes.smallIcon,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.supporting,
+  },
+  chosenRing: { borderColor: colors.onPrimaryWash },
+  dot: { flex: 1, borderRadius: radii.pill },
   pair: { flexDirection: 'row', gap: space.md },
   card: {
     flex: 1,
