@@ -94,6 +94,15 @@ test('a past attempt reopens, explains its error by true statements, and retries
 test.describe('on the sample', () => {
   test.use({ sampleBank: true });
 
+  test('Stats draws a lone attempt whole, on an axis of whole numbers', async ({ page, student, bank }) => {
+    await seedAttempts(student, [{ wrong: bank.ofCategory('B').slice(0, 12) }]);
+    await signIn(page, student);
+    await openTab(page, 'Stats');
+    const chart = page.getByRole('img', { name: 'Errors, oldest first: 12' });
+    await expect(chart.getByText(/\d/)).toHaveText(['12', '8', '4', '0']);
+    await expect(chart.locator('circle')).toBeInViewport({ ratio: 1 });
+  });
+
   test('Stats pages through 2,000 attempts, and shows them whole', async ({ page, student, bank }) => {
     const pool = bank.ofCategory('B');
     await seedAttempts(

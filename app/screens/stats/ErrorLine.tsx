@@ -30,8 +30,10 @@ export function ErrorLine({ points }: { points: readonly number[] }): ReactNode 
         height={sizes.chart}
         maxValue={top}
         noOfSections={SECTIONS}
+        // Left to itself, the library writes decimals when the points lie close together.
+        showFractionalValues={false}
         initialSpacing={inset}
-        endSpacing={0}
+        endSpacing={POINT_RADIUS}
         spacing={(width - 2 * inset) / Math.max(1, points.length - 1)}
         disableScroll
         // Even a chart that is not animated runs timers for this long.
