@@ -53,9 +53,8 @@ test('a student joins, takes a simulation offline, clears the errors, and syncs 
   expect([...storage.rows.values()].filter((row) => row.includes(token))).toEqual([]);
   expect(Math.max(...[...storage.rows.values()].map((row) => Buffer.byteLength(row)))).toBeLessThan(500_000);
   expect(files.size).toBeGreaterThan(10);
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: `${world.server.url}/health`, useNativeReachability: false }),
-  );
+  const ourProbe = { reachabilityUrl: `${world.server.url}/health`, useNativeReachability: false };
+  await waitFor(() => expect(NetInfo.configure).toHaveBeenCalledWith(expect.objectContaining(ourProbe)));
 
   setOnline(false);
   relaunchApp();
