@@ -33,7 +33,8 @@ export async function openSchoolPage(page: Page, title: string): Promise<void> {
 }
 
 export async function expectHome(page: Page): Promise<void> {
-  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  // Not `expect`, which outside the test runner gives up before a large bank has arrived.
+  await page.getByRole('tab', { name: 'Profile' }).waitFor();
 }
 
 export async function submitSignIn(page: Page, { username, password }: Credentials): Promise<void> {
