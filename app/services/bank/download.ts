@@ -32,32 +32,32 @@ function sizeOf(refs: readonly (PartRef | FigureRef)[]): number {
   return refs.reduce((sum, [, bytes]) => sum + bytes, 0);
 }
 
-/** Stores each part that matches its hash. */
-async function storeParts(device: Device, hashes: readonly string[], texts: readonly string[]): Promise<void> {
-  const checked = await Promise.all(
-    hashes.map(async (hash, n): Promise<Row[]> => {
-      const text = texts[n] ?? '';
-      return (await hashOfText(device, text)) === hash ? [[partKey(hash), text]] : [];
-    }),
-  );
-  const sound = checked.flat();
-  await device.rows.write(sound);
-  if (sound.length < hashes.length) throw unreachable();
+/** Stores what passed its check before failing for the rest, so even a truncated reply leaves less to fetch. */
+async function storeSound<Entry>(
+  store: { write(entries: readonly Entry[]): Promise<void> },
+  checks: readonly Promise<Entry | null>[],
+): Promise<void> {
+  const checked: (Entry | null)[] = await Promise.all(checks);
+  await store.write(checked.filter((entry) => entry !== null));
+  if (checked.includes(null)) throw unreachable();
 }
 
-/** Stores each figure that matches its hash, so even a truncated reply leaves less to fetch. */
-async function storeFigures(device: Device, figures: readonly FigureRef[], bytes: Uint8Array): Promise<void> {
+function storeParts(device: Device, hashes: readonly string[], texts: readonly string[]): Promise<void> {
+  const checks = hashes.map(async (hash, n): Promise<Row | null> => {
+    const text = texts[n] ?? '';
+    return (await hashOfText(device, text)) === hash ? [partKey(hash), text] : null;
+  });
+  return storeSound(device.rows, checks);
+}
+
+function storeFigures(device: Device, figures: readonly FigureRef[], bytes: Uint8Array): Promise<void> {
   let end = 0;
-  const checked = await Promise.all(
-    figures.map(async ([imageKey, size]): Promise<StoredFigure[]> => {
-      end += size;
-      const figure = bytes.slice(end - size, end);
-      return (await hashOfBytes(device, figure)) === hashOfImageKey(imageKey) ? [[imageKey, figure]] : [];
-    }),
-  );
-  const sound = checked.flat();
-  await device.figures.write(sound);
-  if (sound.length < figures.length) throw unreachable();
+  const checks = figures.map(async ([imageKey, size]): Promise<StoredFigure | null> => {
+    end += size;
+    const figure = bytes.slice(end - size, end);
+    return (await hashOfBytes(device, figure)) === hashOfImageKey(imageKey) ? [imageKey, figure] : null;
+  });
+  return storeSound(device.figures, checks);
 }
 
 function partsTransfer(device: Device, parts: readonly PartRef[]): Transfer {
@@ -102,7 +102,7 @@ export async function planDownload(device: Device, manifest: BankManifest, afres
     return missing.map((figure) => figuresTransfer(device, `/media/${figure[0]}`, [figure]));
   });
   // Texts are quick to travel and slow to store, so each has figures beside it to keep the link busy.
-  return [...texts.flatMap((text) => [text, ...figures.splice(0, 1)]), ...figures];
+  return [...texts.flatMap((text, n) => [text, ...figures.slice(n, n + 1)]), ...figures.slice(texts.length)];
 }
 
 /**
