@@ -1,6 +1,5 @@
 import { configure } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
-import { UIManager } from 'react-native';
 import { phone as mockPhone } from './fakes/phone';
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -10,10 +9,6 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-// The preset knows no native view of react-native-screens, which would report that it is not linked.
-jest
-  .mocked(UIManager.getViewManagerConfig)
-  .mockImplementation((name) => (name === 'RNSScreen' ? { Commands: {} } : null));
 // The tests' own calls to the API need Node's fetch, which the preset has replaced with a mock.
 Object.assign(globalThis, runInThisContext('({ fetch, Headers })'));
 // The preset has no network, so the app's calls go out through axios's Node adapter, to the real server.
